@@ -1,0 +1,50 @@
+// The Expo app configuration. API_URL is the address of the Underlid server that the build uses.
+const BRAND_COLOR = '#006EE6';
+const CAMERA_PERMISSION = 'Underlid uses the camera to scan box labels and to photograph what is inside.';
+
+export default {
+  name: 'Underlid',
+  slug: 'underlid',
+  version: '1.0.0',
+  scheme: 'app-box',
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: 'app.underlid', usesAppleSignIn: true },
+  android: {
+    package: 'app.underlid',
+    adaptiveIcon: {
+      foregroundImage: './assets/logo.png',
+      monochromeImage: './assets/logo.png',
+      backgroundColor: BRAND_COLOR,
+    },
+  },
+  web: { output: 'single', favicon: './assets/icon.png' },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-apple-authentication',
+    [
+      'expo-camera',
+      { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: CAMERA_PERMISSION,
+        photosPermission: 'Underlid lets you choose photos of your boxes and their labels.',
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/logo.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLOR,
+        dark: { backgroundColor: '#000000' },
+      },
+    ],
+    './plugins/withAsyncStorageSize.cjs',
+  ],
+  extra: { apiUrl: process.env.API_URL },
+};

@@ -1,0 +1,40 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig } from 'eslint/config';
+import globals from 'globals';
+
+const UI_DIRECTORIES = ['app', 'screens', 'components', 'hooks', 'contexts'];
+const APP_DIRECTORIES = [...UI_DIRECTORIES, 'config', 'constants', 'locales', 'services', 'store', 'utils'];
+const RELEASE_PATHS = [...APP_DIRECTORIES, 'domain', 'server', 'index.js', 'startApp.js'];
+
+export default defineConfig([
+  { ignores: ['dist/', 'data/', 'dev/data/', 'ios/', 'android/', '**/.expo/'] },
+  expoConfig,
+  {
+    rules: {
+      eqeqeq: 'error',
+      'import/named': 'error',
+      'no-console': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
+      'prefer-const': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: RELEASE_PATHS, from: ['dev', 'test', 'bench'] },
+            { target: 'dev', from: ['test', 'bench'] },
+            { target: [...APP_DIRECTORIES, 'domain'], from: 'server' },
+            { target: ['server', 'domain'], from: APP_DIRECTORIES },
+            { target: ['store', 'utils', 'services'], from: UI_DIRECTORIES },
+            { target: ['components', 'hooks'], from: ['app', 'screens'] },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{server,dev,test,bench,scripts,plugins}/**', '*.config.{js,cjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { 'no-console': 'off', 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  { files: ['{test,bench}/**'], languageOptions: { globals: globals.jest } },
+]);

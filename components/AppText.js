@@ -1,0 +1,16 @@
+// Text in a `variant` of the type scale and a `color` key of the palette.
+import { Text } from 'react-native';
+
+import { TYPE_SCALE } from '../constants/TypeScale';
+import { usePalette } from '../hooks/usePalette';
+
+export default function AppText({ variant = 'body', color = 'text', style, ...textProps }) {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={2}
+      style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+// An icon in a 44 dp touch target. `label` is its accessible name.
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_SIZE } from '../constants/Metrics';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+export default function IconButton({ icon, label, color = 'text', size = 24, style, ...touchableProps }) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...touchableProps}>
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

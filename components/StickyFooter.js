@@ -1,0 +1,29 @@
+// A bar below a screen's scrolling body that holds its main button.
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER } from '../constants/Metrics';
+import { usePalette } from '../hooks/usePalette';
+
+const VERTICAL_PADDING = 12;
+
+export default function StickyFooter({ style, children }) {
+  const palette = usePalette();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
+
+  return (
+    <View
+      style={[
+        styles.footer,
+        { backgroundColor: palette.card, borderTopColor: palette.border, paddingBottom },
+        style,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: GUTTER, paddingTop: VERTICAL_PADDING, borderTopWidth: 1, gap: 8 },
+});

@@ -1,0 +1,2 @@
+// Strings of the Settings tab and account notices.
+export default {};

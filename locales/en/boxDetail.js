@@ -1,0 +1,2 @@
+// Strings of the Box detail screen and the photo viewer.
+export default {};

@@ -1,0 +1,2 @@
+// Strings of the Box edit screen.
+export default {};

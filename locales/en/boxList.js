@@ -1,0 +1,2 @@
+// Strings of the Boxes tab and its cards.
+export default {};

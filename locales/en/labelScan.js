@@ -1,0 +1,2 @@
+// Strings of the Scan tab.
+export default {};

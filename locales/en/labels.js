@@ -1,0 +1,2 @@
+// Strings of the Labels screen.
+export default {};

@@ -1,0 +1,2 @@
+// Strings of the Organize screen and the term picker.
+export default {};

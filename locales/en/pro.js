@@ -1,0 +1,2 @@
+// Strings of the Pro section, attachments, reminders and the Upgrade screen.
+export default {};

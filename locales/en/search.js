@@ -1,0 +1,2 @@
+// Strings of the Search tab.
+export default {};

@@ -1,0 +1,2 @@
+// Strings of the Share box screen.
+export default {};

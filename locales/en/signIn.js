@@ -1,0 +1,2 @@
+// Strings of sign-in, sign-up and password reset.
+export default {};

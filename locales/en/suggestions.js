@@ -1,0 +1,2 @@
+// Strings of photo scanning and the suggestion review.
+export default {};

@@ -1,0 +1,2 @@
+// Strings of the Trash screen.
+export default {};

@@ -1,0 +1,39 @@
+// Converts an uploaded image to the stored photo and thumbnail: upright JPEGs with no metadata.
+import sharp from 'sharp';
+
+import { MAX_PHOTO_SIDE_PIXELS } from '../../domain/limits.js';
+import { createDecodeError, validateImage } from './validateImage.js';
+
+const THUMBNAIL_SIDE_PIXELS = 400;
+const JPEG_QUALITY = 82;
+
+// Every upload is decoded once, so libvips' operation cache would only retain memory.
+sharp.cache(false);
+
+// Images are decoded one at a time, which bounds memory use and leaves worker threads for other requests.
+let queueTail = Promise.resolve();
+
+function enqueueTask(task) {
+  const result = queueTail.then(task);
+  queueTail = Promise.allSettled([result]);
+  return result;
+}
+
+function resizeToJpeg(buffer, sidePixels) {
+  // Some cameras write JPEGs that decode correctly with warnings, which sharp rejects by default.
+  return sharp(buffer, { autoOrient: true, failOn: 'truncated' })
+    .resize(sidePixels, sidePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: JPEG_QUALITY })
+    .toBuffer({ resolveWithObject: true })
+    .catch((error) => {
+      throw createDecodeError(error);
+    });
+}
+
+export async function encodePhoto(buffer) {
+  await validateImage(buffer);
+  const { data, info } = await enqueueTask(() => resizeToJpeg(buffer, MAX_PHOTO_SIDE_PIXELS));
+  const thumbnail = await resizeToJpeg(data, THUMBNAIL_SIDE_PIXELS);
+  return { photoBuffer: data, thumbnailBuffer: thumbnail.data, width: info.width, height: info.height };
+}

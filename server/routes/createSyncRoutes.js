@@ -1,0 +1,16 @@
+// GET /sync: everything that changed for the user after the client's cursor.
+import compression from 'compression';
+import { Router } from 'express';
+import { z } from 'zod';
+
+import { parseInput } from '../http/parseInput.js';
+import { serializePull } from '../sync/serializePull.js';
+
+const querySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
+
+export function createSyncRoutes({ db, clock }) {
+  return Router().get('/sync', compression(), (request, response) => {
+    const { since } = parseInput(querySchema, request.query);
+    response.type('json').send(serializePull(db, { userId: request.user.id, since, now: clock.now() }));
+  });
+}

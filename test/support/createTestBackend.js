@@ -1,0 +1,114 @@
+// Runs the real API in this process, on an in-memory database, behind a fault layer.
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import http from 'node:http';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createFakePurchases } from '../../dev/server/createFakePurchases.js';
+import { hashPassword } from '../../server/accounts/passwords.js';
+import { createSession, deleteUserSessions } from '../../server/accounts/sessions.js';
+import {
+  createUser,
+  findUserByEmail,
+  getUser,
+  markEmailVerified,
+  setProStatus,
+} from '../../server/accounts/users.js';
+import { createApi } from '../../server/createApi.js';
+import { openDatabase } from '../../server/database/openDatabase.js';
+import { createMediaStore } from '../../server/media/createMediaStore.js';
+import { sendDueReminders } from '../../server/reminders/sendDueReminders.js';
+import { createAccountClient } from './backend/createAccountClient.js';
+import { createFakeDetector } from './backend/createFakeDetector.js';
+import { createFakeMailer } from './backend/createFakeMailer.js';
+import { createFaultLayer } from './backend/createFaultLayer.js';
+
+const PASSWORD = 'test-password';
+// scrypt is slow by design, so all test accounts share one hash.
+const passwordHashPromise = hashPassword(PASSWORD);
+
+async function startHttpServer(listener) {
+  // Idle connections stay open, so that a client never reuses one that the server is closing.
+  const server = http.createServer({ keepAliveTimeout: 0 }, listener).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    async close() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
+
+/** `overrides` replaces dependencies of createApi, such as `clock`, `mailer` or `detector`. */
+export async function createTestBackend(overrides = {}) {
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'underlid-media-'));
+  const db = openDatabase(':memory:');
+  let clockOffsetMs = 0;
+  const dependencies = {
+    db,
+    mediaStore: createMediaStore({ db, mediaDirectory }),
+    clock: { now: () => Date.now() + clockOffsetMs },
+    mailer: createFakeMailer(),
+    detector: createFakeDetector(),
+    purchases: createFakePurchases(),
+    reportError: console.error,
+    ...overrides,
+  };
+  const { clock, mailer, detector } = dependencies;
+
+  const api = createApi(dependencies);
+  const faultLayer = createFaultLayer(api);
+  const server = await startHttpServer(faultLayer.handleRequest);
+  // Account clients bypass the fault layer, so a test can act as a second device during a simulated outage.
+  const directServer = await startHttpServer(api);
+
+  const getUserId = (email) => findUserByEmail(db, email).id;
+
+  async function createAccount({
+    email = `user-${randomUUID().slice(0, 8)}@example.com`,
+    isEmailVerified = true,
+    isPro = false,
+    timeZone,
+  } = {}) {
+    const userId = createUser(db, { email, passwordHash: await passwordHashPromise, timeZone }, clock.now());
+    if (isEmailVerified) markEmailVerified(db, userId, clock.now());
+    if (isPro) setProStatus(db, { userId, isPro, now: clock.now() });
+    const token = createSession(db, userId, clock.now());
+    return createAccountClient(directServer.url, {
+      email,
+      password: PASSWORD,
+      token,
+      user: getUser(db, userId),
+    });
+  }
+
+  return {
+    url: server.url,
+    directUrl: directServer.url,
+    db,
+    mediaDirectory,
+    createAccount,
+    setFaults: async (faults) => faultLayer.setFaults(faults),
+    getRequests: async () => faultLayer.getRequests(),
+    setSuggestions: async (suggestions) => detector.setSuggestions(suggestions),
+    getMails: async () => mailer.getMails(),
+    setPro: async (email, isPro) => setProStatus(db, { userId: getUserId(email), isPro, now: clock.now() }),
+    revokeSessions: async (email) => deleteUserSessions(db, getUserId(email)),
+    runReminderJob: () => sendDueReminders(dependencies),
+
+    /** Moves the server's clock to `timestamp`, from where it keeps running. */
+    async setTime(timestamp) {
+      clockOffsetMs = timestamp - Date.now();
+    },
+
+    async close() {
+      await Promise.all([server.close(), directServer.close()]);
+      db.close();
+      await rm(mediaDirectory, { recursive: true, force: true, maxRetries: 3 });
+    },
+  };
+}

@@ -1,0 +1,10 @@
+// expo-crypto over node:crypto.
+import { createHash } from 'node:crypto';
+
+export { randomUUID } from 'node:crypto';
+
+export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
+
+export async function digestStringAsync(algorithm, text) {
+  return createHash(algorithm).update(text).digest('hex');
+}

@@ -1,0 +1,83 @@
+// Serves an exported web app and opens it in Chromium at phone size.
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import express from 'express';
+import { chromium } from 'playwright-core';
+
+// The development bundle calls port 3000 of its own host. Chromium maps both addresses to ephemeral ports.
+export const APP_HOST = 'localhost:8081';
+export const API_HOST = 'localhost:3000';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error(`none of ${EXECUTABLE_NAMES} is on PATH and CHROMIUM_PATH is unset`);
+  return executablePath;
+}
+
+/** Launches Chromium with name resolution disabled for every host that `hostRules` does not map. */
+export function launchChromium({ hostRules = [], args = [] } = {}) {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: [
+      `--host-resolver-rules=${[...hostRules, 'MAP * ~NOTFOUND'].join(',')}`,
+      '--disable-gpu',
+      '--disable-quic',
+      ...args,
+    ],
+  });
+}
+
+async function serveDirectory(webDirectory) {
+  const server = express()
+    .use(express.static(webDirectory, { dotfiles: 'allow' }))
+    .use((request, response) => response.sendFile('index.html', { root: webDirectory }))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return server;
+}
+
+/** `cameraVideoPath` is a Y4M or MJPEG file, which Chromium reads each time the page opens the camera. */
+export async function launchBrowser({ webDirectory, apiUrl, cameraVideoPath }) {
+  const server = await serveDirectory(webDirectory);
+  const browser = await launchChromium({
+    hostRules: [
+      `MAP ${APP_HOST} 127.0.0.1:${server.address().port}`,
+      `MAP ${API_HOST} ${new URL(apiUrl).host}`,
+    ],
+    args: [
+      '--use-fake-device-for-media-stream',
+      ...(cameraVideoPath ? [`--use-file-for-fake-video-capture=${cameraVideoPath}`] : []),
+    ],
+  });
+
+  return {
+    /** Resolves to a blank page with its own storage. `contextOptions` are Playwright's. */
+    openPage: (contextOptions) =>
+      browser.newPage({
+        baseURL: `http://${APP_HOST}`,
+        viewport: { width: 390, height: 844 },
+        permissions: ['camera'],
+        ...contextOptions,
+      }),
+    close: async () => {
+      await browser.close();
+      server.close();
+    },
+  };
+}
+
+/** Signs in through the form and waits for the Boxes tab. */
+export async function signInOnPage(page, { email, password }) {
+  await page.goto('/');
+  await page.getByLabel('Email', { exact: true }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await page.getByRole('tab', { name: 'Boxes' }).waitFor();
+}

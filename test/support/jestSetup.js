@@ -1,8 +1,10 @@
 // Replaces the native modules for every jest-expo test, and resets device state between tests.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
-import { reset as resetFileSystem } from '../mocks/expo-file-system';
 import { NativeFormData, NativeXMLHttpRequest } from '../mocks/networking';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -13,8 +15,16 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native/Libraries/Modal/Modal', () => require('../mocks/Modal'));
-jest.mock('expo-crypto', () => require('../mocks/expo-crypto'));
-jest.mock('expo-file-system', () => require('../mocks/expo-file-system'));
+jest.mock('@react-native-community/datetimepicker', () => require('../mocks/datetimepicker'));
+
+// Each test/mocks/expo-*.js replaces the package of the same name.
+const mockedPackageNames = readdirSync('test/mocks')
+  .filter((fileName) => fileName.startsWith('expo-'))
+  .map((fileName) => path.basename(fileName, '.js'));
+
+for (const packageName of mockedPackageNames) {
+  jest.doMock(packageName, () => jest.requireActual(`../mocks/${packageName}`));
+}
 
 globalThis.FormData = NativeFormData;
 globalThis.XMLHttpRequest = NativeXMLHttpRequest;
@@ -23,5 +33,5 @@ configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   await AsyncStorage.clear();
-  resetFileSystem();
+  for (const packageName of mockedPackageNames) jest.requireMock(packageName).reset?.();
 });

@@ -1,0 +1,38 @@
+// Geometry of bounding boxes. A box is { x, y, width, height } in fractions of the upright image.
+export const FULL_IMAGE_BOX = { x: 0, y: 0, width: 1, height: 1 };
+
+export const getArea = (box) => box.width * box.height;
+
+export function intersectBoxes(first, second) {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  return {
+    x,
+    y,
+    width: Math.max(0, Math.min(first.x + first.width, second.x + second.width) - x),
+    height: Math.max(0, Math.min(first.y + first.height, second.y + second.height) - y),
+  };
+}
+
+/** Intersection over union. */
+export function computeIou(first, second) {
+  const intersectionArea = getArea(intersectBoxes(first, second));
+  return intersectionArea / (getArea(first) + getArea(second) - intersectionArea);
+}
+
+/** The fraction of `inner` that lies within `outer`. */
+export const computeContainment = (inner, outer) => getArea(intersectBoxes(inner, outer)) / getArea(inner);
+
+export const containsPoint = (box, { x, y }) =>
+  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+
+/** Grows each side by `marginFraction` of the box's size, within the image. */
+export function expandBox({ x, y, width, height }, marginFraction) {
+  const expandedBox = {
+    x: x - marginFraction * width,
+    y: y - marginFraction * height,
+    width: (1 + 2 * marginFraction) * width,
+    height: (1 + 2 * marginFraction) * height,
+  };
+  return intersectBoxes(expandedBox, FULL_IMAGE_BOX);
+}

@@ -1,0 +1,52 @@
+// The store's public interface: everything that screens and hooks import.
+export { deleteBox, restoreBox, saveBox, setFavorite, trashBox } from './boxThunks.js';
+export { createStore } from './createStore.js';
+export { deleteDraft, saveDraft } from './draftThunks.js';
+export { detectItems, importFile, loadFile } from './fileThunks.js';
+export {
+  selectActiveBoxes,
+  selectBoxById,
+  selectHasProForBox,
+  selectRenumberedBoxes,
+  selectTermById,
+  selectTerms,
+  selectTermsById,
+  selectTrashedBoxes,
+} from './inventorySelectors.js';
+export {
+  cancelOfflineDownload,
+  measureOfflineDownload,
+  startOfflineDownload,
+} from './offlineDownloadThunks.js';
+export { setSortMode } from './preferenceThunks.js';
+export { requestApi } from './requests.js';
+export {
+  deleteAccount,
+  disposeStore,
+  initializeStore,
+  signIn,
+  signOut,
+  signUp,
+  startSession,
+  updateUser,
+} from './sessionThunks.js';
+export { selectIsOnline, selectIsSyncing } from './slices/connectionSlice.js';
+export { selectDraft, selectDrafts } from './slices/draftsSlice.js';
+export { selectOfflineCachedAt, selectOfflineDownload } from './slices/offlineDownloadSlice.js';
+export { selectSortMode } from './slices/preferencesSlice.js';
+export { selectPendingChangeCount, selectRejectedChanges } from './slices/queueSlice.js';
+export { selectHasSynced } from './slices/serverCopySlice.js';
+export {
+  selectIsSessionExpired,
+  selectLastEmail,
+  selectSessionStatus,
+  selectUser,
+} from './slices/sessionSlice.js';
+export {
+  discardRejectedChange,
+  dismissRenumberedBox,
+  pullChanges,
+  retryRejectedChange,
+  runSyncCycle,
+} from './syncThunks.js';
+export { createTerm, deleteTerm, updateTerm } from './termThunks.js';

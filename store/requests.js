@@ -1,0 +1,31 @@
+// Authenticated requests, which also track server reachability and end the session on our 401.
+import { isConnectionError } from '../services/ApiError.js';
+import { runWithSignals } from './concurrency.js';
+import { connectionUpdated, selectIsServerReachable } from './slices/connectionSlice.js';
+
+function setServerReachable(session, isServerReachable) {
+  if (selectIsServerReachable(session.getState()) === isServerReachable) return;
+  session.dispatch(connectionUpdated({ isServerReachable }));
+  // The cycle's retries detect when the server answers again.
+  if (!isServerReachable) session.scheduler.requestCycle();
+}
+
+export async function sendRequest(session, request) {
+  try {
+    const body = await runWithSignals([session.signal, request.signal], (signal) =>
+      session.services.apiClient.request({ ...request, token: session.token, signal }),
+    );
+    setServerReachable(session, true);
+    return body;
+  } catch (error) {
+    if (error.code !== 'cancelled') setServerReachable(session, !isConnectionError(error));
+    if (error.code === 'unauthenticated') await session.onUnauthenticated();
+    throw error;
+  }
+}
+
+/** Sends `{ method, url, data, timeout, signal }`, with the token if a user is signed in. Resolves to the body. */
+export function requestApi(request) {
+  return (dispatch, getState, { apiClient, runtime }) =>
+    runtime.session ? sendRequest(runtime.session, request) : apiClient.request(request);
+}

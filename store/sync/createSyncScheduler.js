@@ -1,0 +1,64 @@
+// Decides when a session syncs: one record pass and one upload pass at a time, a polling timer, and back-off.
+import { coalesceCalls } from '../concurrency.js';
+import { selectAcknowledgedIds } from '../slices/queueSlice.js';
+import { notifyOfRejectedChanges } from './notifications.js';
+import { syncRecords } from './syncRecords.js';
+import { abortCancelledUpload, uploadPendingFiles } from './uploads.js';
+
+const POLL_INTERVAL_MS = 30_000;
+const MIN_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 60_000;
+
+function getDelayMs(failureCount) {
+  if (failureCount === 0) return POLL_INTERVAL_MS;
+  return Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
+}
+
+export function createSyncScheduler(session) {
+  const { clock } = session.services;
+  const timers = { requested: undefined, periodic: undefined };
+  const failureCounts = { records: 0, uploads: 0 };
+
+  function scheduleCycle(timerName, delayMs) {
+    clock.clearTimeout(timers[timerName]);
+    if (!session.signal.aborted) timers[timerName] = clock.setTimeout(() => runCycle(), delayMs);
+  }
+
+  // Returns a function that runs `task` and resolves to whether it succeeded.
+  function createPass(passName, task) {
+    return coalesceCalls(async () => {
+      try {
+        await task(session).finally(() => notifyOfRejectedChanges(session));
+        failureCounts[passName] = 0;
+      } catch {
+        failureCounts[passName] += 1;
+      }
+      scheduleCycle('periodic', getDelayMs(Math.max(failureCounts.records, failureCounts.uploads)));
+      return failureCounts[passName] === 0;
+    });
+  }
+
+  const runRecordPass = createPass('records', syncRecords);
+  const runUploadPass = createPass('uploads', uploadPendingFiles);
+
+  async function uploadAndPull() {
+    const isUploaded = await runUploadPass();
+    if (session.signal.aborted) return false;
+    const isPulled = selectAcknowledgedIds(session.getState()).length === 0 || (await runRecordPass());
+    return isUploaded && isPulled;
+  }
+
+  /** Resolves to whether the cycle succeeded; never rejects. */
+  async function runCycle({ shouldAwaitUploads = true } = {}) {
+    abortCancelledUpload(session);
+    if (!(await runRecordPass())) return false;
+    const uploadResult = uploadAndPull();
+    return shouldAwaitUploads ? uploadResult : true;
+  }
+
+  session.signal.addEventListener('abort', () => {
+    for (const timer of Object.values(timers)) clock.clearTimeout(timer);
+  });
+
+  return { runCycle, requestCycle: () => scheduleCycle('requested', 0) };
+}

@@ -1,0 +1,73 @@
+// After the server is restored from a backup, queues again the user's boxes, items and files that it has lost.
+import { describeAdditions } from '../describeBoxSave.js';
+import { appendChanges, describeBoxChange, describeTermChange } from '../queue.js';
+import { listTerms } from './diffPull.js';
+
+function findLostBoxes(boxesById, { boxRevisions, deletedBoxIds }) {
+  const isLost = (box) =>
+    box.id in boxRevisions ? boxRevisions[box.id] < box.revision : !deletedBoxIds.includes(box.id);
+  return Object.values(boxesById)
+    .filter((box) => box.role === 'owner' && isLost(box))
+    .sort((first, second) => first.number - second.number);
+}
+
+function describeLostTerms(boxes, termsById, response) {
+  const serverTermIds = new Set(listTerms(response).map((term) => term.id));
+  const referencedIds = new Set(boxes.flatMap((box) => [box.categoryId, box.locationId, ...box.tagIds]));
+  return Object.values(termsById)
+    .filter((term) => referencedIds.has(term.id) && !serverTermIds.has(term.id))
+    .map(({ kind, id, name, color }) =>
+      describeTermChange(kind, 'create', id, color ? { name, color } : { name }),
+    );
+}
+
+// A file that was never downloaded to this device cannot be sent again.
+function describeLostContents(box, serverBox, storedNames) {
+  const isStored = (file) => storedNames.has(file.id);
+  return [
+    ...describeAdditions(serverBox, 'item', box.items),
+    ...describeAdditions(serverBox, 'photo', box.photos.filter(isStored)),
+    ...describeAdditions(serverBox, 'attachment', box.attachments.filter(isStored)),
+  ];
+}
+
+function describeLostBox(box, storedNames) {
+  const { id, number, name, categoryId, locationId, tagIds, notes, reminder, status } = box;
+  const descriptions = [
+    describeBoxChange(box, 'box', 'create', id, { number, name, categoryId, locationId, tagIds, notes }),
+    ...describeLostContents(box, { ...box, items: [], photos: [], attachments: [] }, storedNames),
+  ];
+  if (box.isFavorite) descriptions.push(describeBoxChange(box, 'favorite', 'create', id));
+  if (reminder?.state === 'scheduled') {
+    descriptions.push(
+      describeBoxChange(box, 'reminder', 'update', id, { dueDate: reminder.dueDate, note: reminder.note }),
+    );
+  }
+  if (status === 'trashed') descriptions.push(describeBoxChange(box, 'box', 'update', id, { status }));
+  return descriptions;
+}
+
+/**
+ * Compares what the server had confirmed (`boxesById`, `termsById`) with `response`. The `unsettledChanges` of a
+ * lost box are queued again after its recovery; resolves to their previous ids, which the caller removes.
+ */
+export async function recoverLostBoxes(session, { boxesById, termsById, unsettledChanges, response }) {
+  const lostBoxes = findLostBoxes(boxesById, response);
+  if (lostBoxes.length === 0) return [];
+
+  const storedNames = new Set((await session.services.fileStorage.describeFiles(session.userId)).names);
+  const serverBoxes = new Map(response.boxes.map((box) => [box.id, box]));
+  const lostBoxIds = new Set(lostBoxes.map((box) => box.id));
+  const movedChanges = unsettledChanges.filter((change) => lostBoxIds.has(change.boxId));
+
+  await appendChanges(session, [
+    ...describeLostTerms(lostBoxes, termsById, response),
+    ...lostBoxes.flatMap((box) =>
+      serverBoxes.has(box.id)
+        ? describeLostContents(box, serverBoxes.get(box.id), storedNames)
+        : describeLostBox(box, storedNames),
+    ),
+    ...movedChanges,
+  ]);
+  return movedChanges.map((change) => change.id);
+}

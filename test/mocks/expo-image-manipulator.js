@@ -1,0 +1,71 @@
+// Jest mock of expo-image-manipulator over sharp and real files. Like both native loaders, it applies the EXIF
+// orientation, drops metadata and enlarges an image when asked to.
+import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
+
+import { File, Paths } from 'expo-file-system';
+
+export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
+
+// Every test file loads this mock, so the native library is loaded on first use.
+function createPipeline(source) {
+  const sharp = require('sharp');
+  if (typeof source === 'string') return sharp(fileURLToPath(source)).autoOrient();
+  return sharp(source.data, { raw: source.info });
+}
+
+function renderBitmap(pipeline) {
+  return pipeline.raw().toBuffer({ resolveWithObject: true });
+}
+
+class SharedObject {
+  isReleased = false;
+
+  release() {
+    this.isReleased = true;
+  }
+
+  assertNotReleased() {
+    if (this.isReleased) throw new Error('Cannot use shared object that was already released');
+  }
+}
+
+class ImageRef extends SharedObject {
+  constructor(bitmap) {
+    super();
+    this.bitmap = bitmap;
+    this.width = bitmap.info.width;
+    this.height = bitmap.info.height;
+  }
+
+  async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
+    this.assertNotReleased();
+    const quality = Math.round(compress * 100);
+    const buffer = await createPipeline(this.bitmap).toFormat(format, { quality }).toBuffer();
+    const file = new File(Paths.cache, `${randomUUID()}.${format}`);
+    file.write(buffer);
+    return { uri: file.uri, width: this.width, height: this.height };
+  }
+}
+
+class ImageManipulatorContext extends SharedObject {
+  constructor(uri) {
+    super();
+    this.bitmapPromise = renderBitmap(createPipeline(uri));
+  }
+
+  resize(size) {
+    this.assertNotReleased();
+    this.bitmapPromise = this.bitmapPromise.then((bitmap) =>
+      renderBitmap(createPipeline(bitmap).resize(size)),
+    );
+    return this;
+  }
+
+  async renderAsync() {
+    this.assertNotReleased();
+    return new ImageRef(await this.bitmapPromise);
+  }
+}
+
+export const ImageManipulator = { manipulate: (uri) => new ImageManipulatorContext(uri) };

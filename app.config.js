@@ -10,7 +10,14 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.underlid', usesAppleSignIn: true },
+  ios: {
+    bundleIdentifier: 'app.underlid',
+    usesAppleSignIn: true,
+    infoPlist: {
+      NSLocalNetworkUsageDescription:
+        'Underlid syncs your boxes with a server that may be on your home network.',
+    },
+  },
   android: {
     package: 'app.underlid',
     adaptiveIcon: {

@@ -35,6 +35,7 @@ export default {
     unsupported_image: 'Choose a JPEG, PNG or WebP photo.',
     invalid_image: "That photo is damaged and can't be read.",
     rate_limited: 'Too many tries. Wait a few minutes and try again.',
+    mail_unavailable: "The email couldn't be sent. Try again later.",
     purchase_rejected: "The purchase couldn't be confirmed.",
     billing_unavailable: "Purchases aren't available in this version.",
     apple_unavailable: "Sign in with Apple isn't set up on this server.",

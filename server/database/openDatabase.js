@@ -57,6 +57,9 @@ export function openDatabase(databasePath) {
     run: (sql, ...parameters) => getStatement(sql).run(...parameters),
     runReadTransaction: (callback) => transaction.deferred(callback),
     runWriteTransaction: (callback) => transaction.immediate(callback),
+    // All pages are copied in one step, because a write by another process restarts a partial copy.
+    writeSnapshot: (outputPath) =>
+      connection.backup(outputPath, { progress: ({ totalPages }) => totalPages }),
     close: () => connection.close(),
   };
 }

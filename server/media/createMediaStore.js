@@ -4,6 +4,8 @@ import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export const MEDIA_DIRECTORIES_BY_TABLE = { photos: ['photos', 'thumbnails'], attachments: ['attachments'] };
+
 export function createMediaStore({ db, mediaDirectory }) {
   const temporaryDirectory = path.join(mediaDirectory, 'tmp');
 
@@ -38,7 +40,7 @@ export function createMediaStore({ db, mediaDirectory }) {
   rmSync(temporaryDirectory, { recursive: true, force: true });
   unlinkDeletedFiles();
 
-  for (const name of ['tmp', 'photos', 'thumbnails', 'attachments']) {
+  for (const name of ['tmp', ...Object.values(MEDIA_DIRECTORIES_BY_TABLE).flat()]) {
     mkdirSync(path.join(mediaDirectory, name), { recursive: true });
   }
 

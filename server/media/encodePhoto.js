@@ -31,9 +31,13 @@ function resizeToJpeg(buffer, sidePixels) {
     });
 }
 
-export async function encodePhoto(buffer) {
+/** Resolves to the `photo` record and the `buffersByPath` to store for it. */
+export async function encodePhoto(id, buffer) {
   await validateImage(buffer);
   const { data, info } = await enqueueTask(() => resizeToJpeg(buffer, MAX_PHOTO_SIDE_PIXELS));
   const thumbnail = await resizeToJpeg(data, THUMBNAIL_SIDE_PIXELS);
-  return { photoBuffer: data, thumbnailBuffer: thumbnail.data, width: info.width, height: info.height };
+  return {
+    photo: { id, width: info.width, height: info.height, sizeBytes: data.length },
+    buffersByPath: { [`photos/${id}`]: data, [`thumbnails/${id}`]: thumbnail.data },
+  };
 }

@@ -50,10 +50,8 @@ export function createMediaRoutes(context) {
     // Checked before decoding too, so that a forbidden upload costs no image processing.
     authorizeChildWrite(db, request.user, { table: 'photos', boxId, id });
 
-    const { photoBuffer, thumbnailBuffer, width, height } = await encodePhoto(request.file.buffer);
-    const photo = { id, boxId, width, height, sizeBytes: photoBuffer.length };
-    const buffersByPath = { [`photos/${id}`]: photoBuffer, [`thumbnails/${id}`]: thumbnailBuffer };
-    await commitUpload(request, buffersByPath, (change) => createPhoto(db, change, photo));
+    const { photo, buffersByPath } = await encodePhoto(id, request.file.buffer);
+    await commitUpload(request, buffersByPath, (change) => createPhoto(db, change, { ...photo, boxId }));
     response.json({ applied: true });
   }
 

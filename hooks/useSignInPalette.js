@@ -1,0 +1,8 @@
+// Returns the sign-in colours of the system colour scheme.
+import { useColorScheme } from 'react-native';
+
+import { DARK_SIGN_IN_PALETTE, LIGHT_SIGN_IN_PALETTE } from '../constants/SignInPalette';
+
+export function useSignInPalette() {
+  return useColorScheme() === 'dark' ? DARK_SIGN_IN_PALETTE : LIGHT_SIGN_IN_PALETTE;
+}

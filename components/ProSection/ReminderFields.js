@@ -1,0 +1,35 @@
+// The date and note of a scheduled reminder.
+import { MAX_REMINDER_NOTE_LENGTH } from '../../domain/limits';
+import { strings } from '../../locales';
+import { getTodayIsoDate } from '../../utils/calendarDates';
+import AppText from '../AppText';
+import DateField from '../DateField';
+import TextField from '../TextField';
+
+export default function ReminderFields({ reminder: { dueDate, note }, error, onChange }) {
+  const text = strings.pro.reminder;
+  const today = getTodayIsoDate();
+
+  return (
+    <>
+      <DateField
+        label={text.date}
+        value={dueDate}
+        minimum={today}
+        error={error}
+        onChange={(changedDate) => onChange({ dueDate: changedDate, note })}
+      />
+      <TextField
+        label={text.note}
+        placeholder={text.notePlaceholder}
+        multiline
+        maxLength={MAX_REMINDER_NOTE_LENGTH}
+        value={note ?? ''}
+        onChangeText={(changedNote) => onChange({ dueDate, note: changedNote })}
+      />
+      <AppText variant="caption" color="mutedText">
+        {dueDate === today ? text.scheduleToday : text.schedule}
+      </AppText>
+    </>
+  );
+}

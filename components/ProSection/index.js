@@ -1,0 +1,50 @@
+// The Pro section of Box edit: the reminder and the attachments. On a shared box, the owner's Pro applies.
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import { strings } from '../../locales';
+import { selectHasProForBox } from '../../store';
+import Button from '../Button';
+import Card from '../Card';
+import Divider from '../Divider';
+import Notice from '../Notice';
+import AttachmentSection from './AttachmentSection';
+import ReminderSection from './ReminderSection';
+
+/** `onReminderChange` receives `{ dueDate, note }` or null, and `onRemoveAttachment` receives an id. */
+export default function ProSection({
+  boxId,
+  role,
+  reminder,
+  reminderError,
+  onReminderChange,
+  attachments,
+  onAddAttachment,
+  onRemoveAttachment,
+}) {
+  const hasPro = useSelector((state) => selectHasProForBox(state, boxId));
+
+  return (
+    <Card>
+      <ReminderSection
+        boxId={boxId}
+        role={role}
+        hasPro={hasPro}
+        reminder={reminder}
+        error={reminderError}
+        onChange={onReminderChange}
+      />
+      <Divider />
+      <AttachmentSection
+        hasPro={hasPro}
+        attachments={attachments}
+        onAdd={onAddAttachment}
+        onRemove={onRemoveAttachment}
+      />
+      {!hasPro && role === 'owner' && (
+        <Button icon="diamond" label={strings.pro.upgrade} onPress={() => router.navigate('/upgrade')} />
+      )}
+      {!hasPro && role !== 'owner' && <Notice tone="neutral" message={strings.pro.ownerLacksPro} />}
+    </Card>
+  );
+}

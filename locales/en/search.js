@@ -1,2 +1,17 @@
-// Strings of the Search tab.
-export default {};
+// Strings of the Search tab and of a location's box list.
+export default {
+  placeholder: 'Search all your boxes',
+  prompt: {
+    title: 'Which box is it in?',
+    message:
+      'Type an item, a box name or number, a note, a location, a category or a tag. It works offline too.',
+  },
+  noResults: { title: 'Nothing found', message: 'Check the spelling or try fewer words.' },
+  groups: { boxes: 'Boxes', items: 'Items', locations: 'Locations' },
+  formatShowAll: (count, groupTitle) => `Show all ${count} ${groupTitle.toLowerCase()}`,
+  formatQuantity: (quantity) => `× ${quantity}`,
+  location: {
+    empty: { title: 'No boxes here', message: 'Choose this location when you add or edit a box.' },
+    missing: { title: 'This location no longer exists', message: 'Its boxes are still in your list.' },
+  },
+};

@@ -1,0 +1,44 @@
+// Runs one query over boxes, items and locations.
+import { findMatchingBoxes } from './filterBoxes.js';
+import { matchesAllTokens, matchesToken } from './searchQuery.js';
+
+// `getTokens(boxText)` returns the tokens that an item of that box must match. An item with a word that starts
+// with the first token ranks first, so "pan" lists "Frying pan" before "Japanese bowl".
+function findMatchingItems({ boxes, textsByBox }, getTokens) {
+  const prefixMatches = [];
+  const otherMatches = [];
+  for (const box of boxes) {
+    const { boxText, itemTexts } = textsByBox.get(box);
+    const tokens = getTokens(boxText);
+    if (tokens.length === 0) continue;
+
+    const prefix = tokens[0].text;
+    const spacedPrefix = ` ${prefix}`;
+    itemTexts.forEach((text, index) => {
+      if (!matchesAllTokens(text, tokens)) return;
+      const matches = text.startsWith(prefix) || text.includes(spacedPrefix) ? prefixMatches : otherMatches;
+      matches.push({ item: box.items[index], box });
+    });
+  }
+  return prefixMatches.concat(otherMatches);
+}
+
+// If no item has every token, its box may supply some: "christmas lights" finds "Lights" in the box "Christmas".
+function searchItems(index, tokens) {
+  const directMatches = findMatchingItems(index, () => tokens);
+  if (directMatches.length > 0 || tokens.length === 1) return directMatches;
+  return findMatchingItems(index, (boxText) => tokens.filter((token) => !matchesToken(boxText, token)));
+}
+
+/**
+ * Takes the results of `buildSearchIndex` and `parseQuery`. Returns `{ boxes, items, locations }`, where an item
+ * result is `{ item, box }` and a location result has `location` and `boxCount`.
+ */
+export function searchInventory(index, query) {
+  if (query.tokens.length === 0) return { boxes: [], items: [], locations: [] };
+  return {
+    boxes: findMatchingBoxes(index.boxes, query, (box) => index.textsByBox.get(box).boxText),
+    items: searchItems(index, query.tokens),
+    locations: index.locations.filter(({ text }) => matchesAllTokens(text, query.tokens)),
+  };
+}

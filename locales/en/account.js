@@ -43,8 +43,7 @@ export default {
     offlineHint: "Changes sync when you're back online",
     start: 'Sync now',
     done: 'Sync finished',
-    failed: "Couldn't sync",
-    failedHint: 'Your changes are safe on this phone.',
+    failed: { title: "Couldn't sync right now", message: 'Your changes are safe on this phone.' },
   },
   download: {
     title: 'Offline use',
@@ -53,7 +52,7 @@ export default {
     cancel: 'Cancel download',
     confirm: 'Download',
     progress: 'Download progress',
-    statuses: {
+    phases: {
       incomplete: 'Keep everything on this phone',
       running: 'Downloading…',
       cancelled: 'Download stopped',
@@ -89,6 +88,7 @@ export default {
       `This deletes ${email} with all of its boxes, photos and files, also for the people you share them with. It can't be undone.`,
     confirm: 'Delete forever',
     done: 'Account deleted',
+    failed: "Couldn't delete your account",
   },
   rejected: {
     title: "Couldn't sync",
@@ -96,6 +96,7 @@ export default {
     hint: 'Choose what to retry or discard',
     introduction: 'These changes are only on this phone. They stay here until you retry or discard them.',
     empty: { title: 'Nothing left to sort out', message: "A change that can't sync shows up here." },
+    pending: { title: 'Waiting to sync', message: "A change that still can't sync comes back here." },
     retryAll: 'Retry all',
     discardAll: 'Discard all',
     formatDiscardTitle: (count) => (count === 1 ? 'Discard this change?' : `Discard ${count} changes?`),

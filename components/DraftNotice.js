@@ -1,0 +1,80 @@
+// Offers to resume each unsaved box form and unfinished review. Renders nothing when there is none.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+
+import { useAsyncAction } from '../hooks/useAsyncAction';
+import { usePendingPhotoRecovery } from '../hooks/usePendingPhotoRecovery';
+import { strings } from '../locales';
+import { openBoxForm, openReview } from '../services/draftNavigation';
+import { selectDrafts } from '../store';
+import { selectBoxForm, selectFormBox } from '../store/boxFormThunks';
+import { deleteFormAndReview, selectReview } from '../store/reviewThunks';
+import { getEditRestriction } from '../utils/getEditRestriction';
+import Button from './Button';
+import ConfirmDialog from './ConfirmDialog';
+import Notice from './Notice';
+
+function selectDraftBoxIds(state) {
+  const boxIds = Object.values(selectDrafts(state)).map(({ data }) => data.boxId);
+  return [...new Set(boxIds)].filter(Boolean);
+}
+
+function getTitle(form) {
+  const { reviewTitle, newBoxTitle, formTitle } = strings.boxEdit.draft;
+  if (!form) return reviewTitle;
+  return form.isNew ? newBoxTitle : formTitle;
+}
+
+export default function DraftNotice({ style }) {
+  const boxIds = useSelector(selectDraftBoxIds, shallowEqual);
+  usePendingPhotoRecovery();
+  return boxIds.map((boxId) => <BoxDraftNotice key={boxId} boxId={boxId} style={style} />);
+}
+
+function BoxDraftNotice({ boxId, style }) {
+  const dispatch = useDispatch();
+  const form = useSelector((state) => selectBoxForm(state, boxId));
+  const hasReview = useSelector((state) => selectReview(state, boxId) !== undefined);
+  const box = useSelector((state) => selectFormBox(state, { boxId, isNew: form?.isNew }));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [discardDrafts] = useAsyncAction(() => dispatch(deleteFormAndReview(boxId)));
+  const { resume, discardTitle, discardMessage } = strings.boxEdit.draft;
+
+  function resumeDrafts() {
+    if (form) openBoxForm(form);
+    if (hasReview) openReview({ boxId, destination: form ? 'form' : 'box' });
+  }
+
+  if (getEditRestriction(box)) return null;
+  return (
+    <Notice
+      icon={form ? 'create' : 'sparkles'}
+      title={getTitle(form)}
+      message={form?.fields.name ?? box.name}
+      style={style}
+    >
+      <View style={styles.actions}>
+        <Button
+          variant="plain"
+          isCompact
+          label={strings.common.discard}
+          onPress={() => setIsConfirming(true)}
+        />
+        <Button isCompact label={resume} onPress={resumeDrafts} />
+      </View>
+      <ConfirmDialog
+        isVisible={isConfirming}
+        title={discardTitle}
+        message={discardMessage}
+        confirmLabel={strings.common.discard}
+        onConfirm={discardDrafts}
+        onClose={() => setIsConfirming(false)}
+      />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
+});

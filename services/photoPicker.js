@@ -1,0 +1,83 @@
+// Gets photos from the camera or the library as upright JPEG files of at most MAX_PHOTO_SIDE_PIXELS.
+// Each function resolves to an array of `{ id, uri, width, height }`, which is empty if the user cancels.
+import { randomUUID } from 'expo-crypto';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { MAX_PHOTO_SIDE_PIXELS } from '../domain/limits';
+import { fitSize } from '../utils/fitSize';
+import { ApiError } from './ApiError';
+import { StorageError } from './StorageError';
+
+const JPEG_QUALITY = 0.85;
+const MAX_PHOTO_SIZE = { width: MAX_PHOTO_SIDE_PIXELS, height: MAX_PHOTO_SIDE_PIXELS };
+
+export class CameraDeniedError extends Error {}
+
+async function renderImage(context) {
+  try {
+    return await context.renderAsync();
+  } catch (cause) {
+    throw new ApiError('invalid_image', 'The picked file could not be decoded as an image', { cause });
+  }
+}
+
+async function saveJpeg(image) {
+  try {
+    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    return { id: randomUUID(), uri, width, height };
+  } catch (cause) {
+    throw new StorageError('Failed to write the JPEG file to the cache directory', { cause });
+  } finally {
+    image.release();
+  }
+}
+
+// The size is read from the decoded image: the picker's may be 0, or precede the EXIF rotation.
+async function convertAsset(asset) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  try {
+    const image = await renderImage(context);
+    if (Math.max(image.width, image.height) <= MAX_PHOTO_SIDE_PIXELS) return await saveJpeg(image);
+
+    context.resize(fitSize(image, MAX_PHOTO_SIZE));
+    image.release();
+    return await saveJpeg(await renderImage(context));
+  } finally {
+    context.release();
+  }
+}
+
+// Assets are converted in sequence, so that only one full-size bitmap is in memory.
+async function convertResult(result) {
+  const images = [];
+  for (const asset of result?.assets ?? []) images.push(await convertAsset(asset));
+  return images;
+}
+
+async function launchCamera() {
+  try {
+    return await ImagePicker.launchCameraAsync({ mediaTypes: ['images'] });
+  } catch (error) {
+    // Android 9 and earlier also ask for the storage permission at this point.
+    throw error.code === 'ERR_USER_REJECTED_PERMISSIONS' ? new CameraDeniedError(error.message) : error;
+  }
+}
+
+export async function captureImages() {
+  const { granted, status } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new CameraDeniedError(`Camera permission has status ${status}`);
+  return convertResult(await launchCamera());
+}
+
+/** The system's photo picker needs no permission. */
+export async function pickLibraryImages({ allowsMultipleSelection }) {
+  return convertResult(
+    await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection }),
+  );
+}
+
+/** Resolves to the photos that were picked while Android had destroyed the app's activity. */
+export async function getPendingImages() {
+  return convertResult(await ImagePicker.getPendingResultAsync());
+}

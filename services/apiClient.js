@@ -1,5 +1,5 @@
 // HTTP client for our API. Every failure is an ApiError.
-import axios from 'axios';
+import { create as createHttpClient } from 'axios';
 
 import { ApiError } from './ApiError.js';
 
@@ -18,7 +18,7 @@ function convertAxiosError(cause) {
 }
 
 export function createApiClient(apiUrl) {
-  const httpClient = axios.create({ baseURL: apiUrl, allowAbsoluteUrls: false });
+  const httpClient = createHttpClient({ baseURL: apiUrl, allowAbsoluteUrls: false });
 
   /** Resolves to the response body. `config` holds axios's `method`, `url`, `data` and `responseType`. */
   async function request({ token, headers, timeout = DEFAULT_TIMEOUT_MS, signal, ...config }) {

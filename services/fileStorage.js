@@ -5,12 +5,11 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { getAuthorizationHeaders } from './apiClient';
 import { ApiError } from './ApiError';
+import { createDownloadError, verifyDownload } from './downloads';
 import { StorageError, wrapStorageErrors } from './StorageError';
-import { verifyDownload } from './verifyDownload';
 
 // expo-file-system reports the HTTP status of a failed download only in its error message.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
-const ERROR_CODES_BY_STATUS = { 403: 'forbidden', 404: 'not_found', 410: 'deleted', 500: 'internal_error' };
 
 function getUserDirectory(userId) {
   return new Directory(Paths.document, 'users', userId);
@@ -41,14 +40,10 @@ function convertDownloadError(cause, { url, signal, expectedBytes = 0 }) {
   if (signal.aborted) return new ApiError('cancelled', `Download of ${url} was cancelled`);
 
   const statusMatch = HTTP_STATUS_PATTERN.exec(cause.message);
-  const isDiskFull = !statusMatch && Paths.availableDiskSpace <= expectedBytes;
-  if (isDiskFull) return cause;
+  if (statusMatch) return createDownloadError(url, Number(statusMatch[1]), cause);
 
-  const status = statusMatch ? Number(statusMatch[1]) : undefined;
-  return new ApiError(ERROR_CODES_BY_STATUS[status] ?? 'network_error', `Download of ${url} failed`, {
-    status,
-    cause,
-  });
+  const isDiskFull = Paths.availableDiskSpace <= expectedBytes;
+  return isDiskFull ? cause : createDownloadError(url, undefined, cause);
 }
 
 export function createFileStorage(apiClient) {

@@ -1,8 +1,8 @@
 // Each user's photos and attachments in a browser, as blobs in IndexedDB.
 import { delMany, entries, get, set } from 'idb-keyval';
 
+import { downloadBlob } from './downloadBlob';
 import { wrapStorageErrors } from './StorageError';
-import { verifyDownload } from './verifyDownload';
 
 function getKey(userId, name) {
   return `users/${userId}/${name}`;
@@ -37,10 +37,8 @@ export function createFileStorage(apiClient) {
       return { sizeBytes: blob.size };
     }),
 
-    async downloadFile(userId, name, { expectedBytes, ...request }) {
-      const blob = await apiClient.request({ ...request, responseType: 'blob', timeout: 300_000 });
-      await verifyDownload(blob, expectedBytes);
-      await writeBlob(getKey(userId, name), blob);
+    async downloadFile(userId, name, request) {
+      await writeBlob(getKey(userId, name), await downloadBlob(apiClient, request));
     },
 
     getFileUri: wrapStorageErrors(async (userId, name) => {

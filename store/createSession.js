@@ -24,6 +24,7 @@ export function createSession({ token, userId, dispatch, getState, services, onU
     downloadsByName: new Map(),
     unwrittenDrafts: new Map(),
     unreportedRejectionIds: new Set(),
+    uploadFailureCounts: new Map(),
     activeUpload: null,
     offlineDownloadController: null,
     reportedTimeZone: null,

@@ -7,13 +7,15 @@ import {
   selectChanges,
   selectLastChangeId,
 } from './slices/queueSlice.js';
-import { selectCheckpoint } from './slices/serverCopySlice.js';
+import { selectCheckpoint, selectServerBoxesById } from './slices/serverCopySlice.js';
 
-// Later than every write that this device has seen or queued, whatever its clock says.
-function getNextTimestamp(state, clock) {
+// Later than every write that this device has seen or queued, whatever its clock says. The revision of a box
+// exceeds the cursor only after an interrupted pull.
+function getNextTimestamp(state, clock, boxId) {
   const { cursor = 0, serverOffsetMs = 0 } = selectCheckpoint(state) ?? {};
+  const boxRevision = selectServerBoxesById(state)[boxId]?.revision ?? 0;
   const lastTimestamp = selectChanges(state).findLast((change) => !isRejected(change))?.createdAt ?? 0;
-  return Math.max(clock.now() + serverOffsetMs, cursor + 1, lastTimestamp + 1);
+  return Math.max(clock.now() + serverOffsetMs, cursor + 1, boxRevision + 1, lastTimestamp + 1);
 }
 
 /** Returns the description of a change to `box` or its contents. The name outlives access to the box. */
@@ -31,7 +33,7 @@ export async function appendChanges(session, descriptions) {
   const { clock, createId } = session.services;
   const state = session.getState();
   const firstId = selectLastChangeId(state) + 1;
-  const firstTimestamp = getNextTimestamp(state, clock);
+  const firstTimestamp = getNextTimestamp(state, clock, descriptions[0].boxId);
 
   const changes = descriptions.map((description, index) => ({
     ...description,

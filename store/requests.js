@@ -1,5 +1,5 @@
 // Authenticated requests, which also track server reachability and end the session on our 401.
-import { isConnectionError } from '../services/ApiError.js';
+import { ApiError, isConnectionError } from '../services/ApiError.js';
 import { runWithSignals } from './concurrency.js';
 import { connectionUpdated, selectIsServerReachable } from './slices/connectionSlice.js';
 
@@ -7,7 +7,12 @@ function setServerReachable(session, isServerReachable) {
   if (selectIsServerReachable(session.getState()) === isServerReachable) return;
   session.dispatch(connectionUpdated({ isServerReachable }));
   // The cycle's retries detect when the server answers again.
-  if (!isServerReachable) session.scheduler.requestCycle();
+  if (!isServerReachable) session.scheduler.requestRetry();
+}
+
+/** Our server confirms every write with `{ applied: true }`; any other successful response is not from it. */
+export function assertApplied(body) {
+  if (body.applied !== true) throw new ApiError('network_error', 'Response body lacks applied: true');
 }
 
 export async function sendRequest(session, request) {

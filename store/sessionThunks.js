@@ -3,7 +3,7 @@ import { ApiError } from '../services/ApiError.js';
 import { createSession } from './createSession.js';
 import { createSessionThunk } from './createSessionThunk.js';
 import { deleteOrphanedFiles } from './files.js';
-import { sendRequest } from './requests.js';
+import { assertApplied } from './requests.js';
 import { connectionUpdated } from './slices/connectionSlice.js';
 import { preferencesUpdated } from './slices/preferencesSlice.js';
 import {
@@ -154,6 +154,8 @@ function endSessionAndWipe(userId) {
   return (dispatch, getState, services) =>
     services.runtime.runExclusive(async () => {
       await services.runtime.persistence.writeSession({ userIdToWipe: userId });
+      // A draft write that is waiting for the mutex would otherwise run after the wipe.
+      services.runtime.session?.unwrittenDrafts.clear();
       closeSession(services.runtime);
       dispatch(sessionEnded());
       await wipeUserData(services, userId);
@@ -173,10 +175,18 @@ export function signOut() {
   };
 }
 
+/** Deletes the account on the server, and then the user's data on the device. */
 export function deleteAccount() {
-  return async (dispatch, getState, { runtime }) => {
-    const { session } = runtime;
-    await sendRequest(session, { method: 'DELETE', url: '/account' });
-    await dispatch(endSessionAndWipe(session.userId));
+  return async (dispatch, getState, { apiClient, runtime }) => {
+    const { token, userId, signal } = runtime.session;
+    try {
+      // Not bound to the session: the 401 that the deletion causes for a running sync must not cancel the wipe.
+      const body = await apiClient.request({ method: 'DELETE', url: '/account', token });
+      assertApplied(body);
+    } catch (error) {
+      if (error.code === 'unauthenticated' && !signal.aborted) await dispatch(expireSession());
+      throw error;
+    }
+    await dispatch(endSessionAndWipe(userId));
   };
 }

@@ -1,6 +1,8 @@
 // The toast that is currently visible, or null.
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
+import { sessionEnded } from './slices/sessionSlice.js';
+
 const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
@@ -11,6 +13,7 @@ const toastSlice = createSlice({
     },
     clearToast: () => null,
   },
+  extraReducers: (builder) => builder.addCase(sessionEnded, () => null),
 });
 
 export const toastReducer = toastSlice.reducer;

@@ -24,6 +24,11 @@ export function createSyncScheduler(session) {
     if (!session.signal.aborted) timers[timerName] = clock.setTimeout(() => runCycle(), delayMs);
   }
 
+  function scheduleNextCycle(minFailureCount) {
+    const failureCount = Math.max(minFailureCount, failureCounts.records, failureCounts.uploads);
+    scheduleCycle('periodic', getDelayMs(failureCount));
+  }
+
   // Returns a function that runs `task` and resolves to whether it succeeded.
   function createPass(passName, task) {
     return coalesceCalls(async () => {
@@ -33,7 +38,7 @@ export function createSyncScheduler(session) {
       } catch {
         failureCounts[passName] += 1;
       }
-      scheduleCycle('periodic', getDelayMs(Math.max(failureCounts.records, failureCounts.uploads)));
+      scheduleNextCycle(0);
       return failureCounts[passName] === 0;
     });
   }
@@ -60,5 +65,9 @@ export function createSyncScheduler(session) {
     for (const timer of Object.values(timers)) clock.clearTimeout(timer);
   });
 
-  return { runCycle, requestCycle: () => scheduleCycle('requested', 0) };
+  return {
+    runCycle,
+    requestCycle: () => scheduleCycle('requested', 0),
+    requestRetry: () => scheduleNextCycle(1),
+  };
 }

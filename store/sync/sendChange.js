@@ -1,8 +1,8 @@
 // Sends one change and records the outcome: acknowledged, rejected, or still pending.
 import { isBoxCreation } from '../../domain/applyChange.js';
-import { ApiError, isConnectionError } from '../../services/ApiError.js';
+import { isConnectionError } from '../../services/ApiError.js';
 import { updateChanges } from '../queue.js';
-import { sendRequest } from '../requests.js';
+import { assertApplied, sendRequest } from '../requests.js';
 import { changeAcknowledged } from '../slices/queueSlice.js';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -43,9 +43,7 @@ async function handleFailure(session, change, error) {
 export async function sendChange(session, change, request) {
   const headers = { 'Idempotency-Key': change.idempotencyKey, 'Changed-At': String(change.createdAt) };
   try {
-    const body = await sendRequest(session, { ...request, headers });
-    if (body.applied !== true)
-      throw new ApiError('network_error', `Response from ${request.url} lacks applied`);
+    assertApplied(await sendRequest(session, { ...request, headers }));
     session.dispatch(changeAcknowledged(change.id));
   } catch (error) {
     await handleFailure(session, change, error);

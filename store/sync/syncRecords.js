@@ -25,7 +25,8 @@ async function reportTimeZone(session) {
 export async function syncRecords(session) {
   session.dispatch(connectionUpdated({ isSyncing: true }));
   try {
-    await pushRecordChanges(session).finally(() => pullServerChanges(session));
+    let isDrained = false;
+    while (!isDrained) isDrained = await pushRecordChanges(session).finally(() => pullServerChanges(session));
     await reportTimeZone(session);
   } finally {
     session.dispatch(connectionUpdated({ isSyncing: false }));

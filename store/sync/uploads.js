@@ -27,15 +27,22 @@ const selectCancelledUploadIds = createSelector(
 );
 
 // An upload waits for the earlier record changes of its box, such as its creation or a removal that makes room.
-function findNextUpload(session) {
-  const state = session.getState();
+function listReadyUploads(state) {
+  const cancelledIds = selectCancelledUploadIds(state);
   const blockedBoxIds = new Set();
+  const readyUploads = [];
   for (const change of selectPendingChanges(state)) {
     if (!isUpload(change)) blockedBoxIds.add(change.boxId);
-    else if (!blockedBoxIds.has(change.boxId) && !selectCancelledUploadIds(state).has(change.id))
-      return change;
+    else if (!blockedBoxIds.has(change.boxId) && !cancelledIds.has(change.id)) readyUploads.push(change);
   }
-  return undefined;
+  return readyUploads;
+}
+
+// Fewest failures first, so that a file that never gets through does not block the others.
+function findNextUpload(session) {
+  const getFailureCount = (change) => session.uploadFailureCounts.get(change.id) ?? 0;
+  const uploads = listReadyUploads(session.getState());
+  return uploads.sort((first, second) => getFailureCount(first) - getFailureCount(second))[0];
 }
 
 async function buildUploadRequest(session, { entity, entityId, boxId, payload }) {
@@ -62,7 +69,9 @@ async function uploadFile(session, change) {
       await rejectChange(session, change, 'file_missing');
     }
   } catch (error) {
-    if (!controller.signal.aborted) throw error;
+    if (controller.signal.aborted) return;
+    session.uploadFailureCounts.set(change.id, (session.uploadFailureCounts.get(change.id) ?? 0) + 1);
+    throw error;
   } finally {
     session.activeUpload = null;
   }

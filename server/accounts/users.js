@@ -66,6 +66,12 @@ export function changeUnverifiedEmail(db, { userId, email, now }) {
   db.runWriteTransaction(() => {
     assertEmailAvailable(db, email);
     db.run('UPDATE users SET email = ? WHERE id = ? AND NOT isEmailVerified', email, userId);
+    // An owner is never also a member of the same box.
+    db.run(
+      'DELETE FROM shares WHERE inviteeEmail = ? AND boxId IN (SELECT id FROM boxes WHERE ownerId = ?)',
+      email,
+      userId,
+    );
     advanceOwnedBoxRevisions(db, userId, now);
   });
 }

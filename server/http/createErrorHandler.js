@@ -20,6 +20,6 @@ export function createErrorHandler(reportError) {
     const { code, status, message, retryAfterSeconds } = convertError(error);
     if (code === 'internal_error') reportError(`${request.method} ${request.path} failed`, error);
     if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
-    response.status(status).json({ error: { code, message } });
+    response.status(status).type('json').json({ error: { code, message } });
   };
 }

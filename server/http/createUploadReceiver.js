@@ -14,7 +14,14 @@ const parseMultipart = promisify(
   multer({
     storage: multer.memoryStorage(),
     defParamCharset: 'utf8',
-    limits: { fileSize: MAX_ATTACHMENT_BYTES, files: 1, fields: 10, fieldSize: 4096, parts: 12 },
+    limits: {
+      fileSize: MAX_ATTACHMENT_BYTES,
+      files: 1,
+      fields: 10,
+      fieldSize: 4096,
+      fieldNestingDepth: 0,
+      parts: 12,
+    },
   }).single('file'),
 );
 

@@ -1,8 +1,6 @@
 // Runs the real API in this process, on an in-memory database, behind a fault layer.
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import http from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -21,32 +19,21 @@ import { openDatabase } from '../../server/database/openDatabase.js';
 import { createMediaStore } from '../../server/media/createMediaStore.js';
 import { sendDueReminders } from '../../server/reminders/sendDueReminders.js';
 import { createAccountClient } from './backend/createAccountClient.js';
+import { createFakeApple } from './backend/createFakeApple.js';
 import { createFakeDetector } from './backend/createFakeDetector.js';
 import { createFakeMailer } from './backend/createFakeMailer.js';
 import { createFaultLayer } from './backend/createFaultLayer.js';
+import { startLoopbackServer } from './backend/startLoopbackServer.js';
 
 const PASSWORD = 'test-password';
 // scrypt is slow by design, so all test accounts share one hash.
 const passwordHashPromise = hashPassword(PASSWORD);
 
-async function startHttpServer(listener) {
-  // Idle connections stay open, so that a client never reuses one that the server is closing.
-  const server = http.createServer({ keepAliveTimeout: 0 }, listener).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
-}
-
 /** `overrides` replaces dependencies of createApi, such as `clock`, `mailer` or `detector`. */
 export async function createTestBackend(overrides = {}) {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'underlid-media-'));
   const db = openDatabase(':memory:');
+  const apple = createFakeApple();
   let clockOffsetMs = 0;
   const dependencies = {
     db,
@@ -55,6 +42,7 @@ export async function createTestBackend(overrides = {}) {
     mailer: createFakeMailer(),
     detector: createFakeDetector(),
     purchases: createFakePurchases(),
+    appleVerifier: apple.verifier,
     reportError: console.error,
     ...overrides,
   };
@@ -62,9 +50,9 @@ export async function createTestBackend(overrides = {}) {
 
   const api = createApi(dependencies);
   const faultLayer = createFaultLayer(api);
-  const server = await startHttpServer(faultLayer.handleRequest);
+  const server = await startLoopbackServer(faultLayer.handleRequest);
   // Account clients bypass the fault layer, so a test can act as a second device during a simulated outage.
-  const directServer = await startHttpServer(api);
+  const directServer = await startLoopbackServer(api);
 
   const getUserId = (email) => findUserByEmail(db, email).id;
 
@@ -92,12 +80,14 @@ export async function createTestBackend(overrides = {}) {
     db,
     mediaDirectory,
     createAccount,
+    createClient: (account = {}) => createAccountClient(directServer.url, account),
     setFaults: async (faults) => faultLayer.setFaults(faults),
     getRequests: async () => faultLayer.getRequests(),
     setSuggestions: async (suggestions) => detector.setSuggestions(suggestions),
     getMails: async () => mailer.getMails(),
     setPro: async (email, isPro) => setProStatus(db, { userId: getUserId(email), isPro, now: clock.now() }),
     revokeSessions: async (email) => deleteUserSessions(db, getUserId(email)),
+    signAppleToken: apple.signToken,
     runReminderJob: () => sendDueReminders(dependencies),
 
     /** Moves the server's clock to `timestamp`, from where it keeps running. */

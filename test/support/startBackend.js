@@ -38,6 +38,7 @@ export async function startBackend() {
     getMails: () => callBackend('getMails'),
     setPro: (email, isPro) => callBackend('setPro', email, isPro),
     revokeSessions: (email) => callBackend('revokeSessions', email),
+    signAppleToken: (claims) => callBackend('signAppleToken', claims),
     runReminderJob: () => callBackend('runReminderJob'),
     setTime: (timestamp) => callBackend('setTime', timestamp),
     async close() {

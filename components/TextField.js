@@ -9,8 +9,18 @@ import BaseTextInput from './BaseTextInput';
 import FieldError from './FieldError';
 import Icon from './Icon';
 
-export default function TextField({ label, error, icon, trailing, style, onFocus, onBlur, ...inputProps }) {
-  const palette = usePalette();
+export default function TextField({
+  label,
+  error,
+  icon,
+  trailing,
+  paletteOverrides,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const palette = { ...usePalette(), ...paletteOverrides };
   const [isFocused, setIsFocused] = useState(false);
 
   function handleFocus(event) {

@@ -49,6 +49,7 @@ export default {
     quantity: { invalid: `Enter a whole number from ${MIN_QUANTITY} to ${MAX_QUANTITY}.` },
     email: { required: 'Enter an email address.', invalid: 'Enter a valid email address.' },
     password: {
+      required: 'Enter your password.',
       tooShort: `Use at least ${MIN_PASSWORD_LENGTH} characters.`,
       tooLong: `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
     },

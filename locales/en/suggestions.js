@@ -12,7 +12,8 @@ export default {
   title: 'Review items',
   scanning: 'Looking for items…',
   photoLabel: 'Your photo, with an outline around each suggested item',
-  formatPhotoName: (number) => `Photo ${number}`,
+  formatPhotoPosition: (number, count) => `Photo ${number} of ${count}`,
+  nextPhotoHint: 'Shows the next photo',
   enlargePhoto: 'Enlarge photo',
   shrinkPhoto: 'Shrink photo',
   hints: {

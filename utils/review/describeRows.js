@@ -10,7 +10,9 @@ import { containsPoint, getArea } from './regions.js';
 export function describeRows(review, boxItems) {
   const rowIds = new Set(review.rows.map(({ id }) => id));
   const itemsByNameKey = new Map(
-    boxItems.filter(({ id }) => !rowIds.has(id)).map((item) => [getItemNameKey(item.name), item]),
+    boxItems
+      .filter(({ id, name }) => name.trim() !== '' && !rowIds.has(id))
+      .map((item) => [getItemNameKey(item.name), item]),
   );
 
   const rows = review.rows.map((row, index) => {

@@ -51,11 +51,11 @@ export function addRow(review, fields) {
 }
 
 // A renamed row still matches its detected name, so a later photo does not list the same object again.
-function findRowByName(review, name) {
+function findRowByName(rows, name) {
   const key = getItemNameKey(name);
   return (
-    review.rows.find((row) => getItemNameKey(row.name) === key) ??
-    review.rows.find((row) => getItemNameKey(row.suggestedNames[0] ?? '') === key)
+    rows.find((row) => getItemNameKey(row.name) === key) ??
+    rows.find((row) => getItemNameKey(row.suggestedNames[0] ?? '') === key)
   );
 }
 
@@ -80,7 +80,7 @@ function addSuggestedRow(review, photoId, suggestion) {
 
 // Counts within one photo add up. Two photos may show the same objects, so the larger count is used.
 function mergeSuggestion(review, photoId, suggestion) {
-  const row = findRowByName(review, suggestion.name);
+  const row = findRowByName(review.rows, suggestion.name);
   if (!row) return addSuggestedRow(review, photoId, suggestion);
 
   const countInPhoto = sumQuantities([row.countsByPhotoId[photoId], suggestion.quantity]);
@@ -103,12 +103,12 @@ export function mergeScanResult(review, photoId, suggestions) {
 }
 
 /** Returns the row that already outlines the object in `suggestion`, if there is one. */
-export function findRowForSameObject(review, photoId, suggestion) {
+export function findRowForSameObject(rows, photoId, suggestion) {
   const [suggestedRegion] = suggestion.regions;
   if (!suggestedRegion) return undefined;
 
-  const sameNameRow = findRowByName(review, suggestion.name);
-  return review.rows.find((row) => {
+  const sameNameRow = findRowByName(rows, suggestion.name);
+  return rows.find((row) => {
     const minimumOverlap = row === sameNameRow ? SAME_NAME_OVERLAP : SAME_OBJECT_OVERLAP;
     return row.regions.some(
       (region) =>
@@ -118,12 +118,12 @@ export function findRowForSameObject(review, photoId, suggestion) {
 }
 
 /** Returns the id of the row that `mergePointResult` adds or extends. */
-export function getMergedRowId(review, suggestion) {
-  return findRowByName(review, suggestion.name)?.id ?? suggestion.id;
+export function getMergedRowId(rows, suggestion) {
+  return findRowByName(rows, suggestion.name)?.id ?? suggestion.id;
 }
 
 /** Merges the suggestion for a tapped point. The user pointed at the object, so its row is selected. */
 export function mergePointResult(review, photoId, suggestion) {
   const mergedReview = mergeSuggestion(review, photoId, { ...suggestion, isLikely: true });
-  return updateRow(mergedReview, getMergedRowId(review, suggestion), { isSelected: true });
+  return updateRow(mergedReview, getMergedRowId(review.rows, suggestion), { isSelected: true });
 }

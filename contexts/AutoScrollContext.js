@@ -1,0 +1,4 @@
+// Connects each ScrollTarget to the enclosing AutoScrollView.
+import { createContext } from 'react';
+
+export const AutoScrollContext = createContext(null);

@@ -1,0 +1,15 @@
+// Tracks whether one of the inputs that receive `focusHandlers` has the focus.
+import { useState } from 'react';
+
+export function useInputFocus(onFocus) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  const focusHandlers = {
+    onFocus() {
+      setIsFocused(true);
+      onFocus?.();
+    },
+    onBlur: () => setIsFocused(false),
+  };
+  return { isFocused, focusHandlers };
+}

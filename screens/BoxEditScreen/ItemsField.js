@@ -1,0 +1,52 @@
+// The items of the box form, below the button that scans a photo for them.
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import ScanContentsButton from '../../components/ScanContentsButton';
+import { RADIUS } from '../../constants/Metrics';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePalette } from '../../hooks/usePalette';
+import { strings } from '../../locales';
+import { addRecords } from '../../utils/boxForm';
+import ItemRow from './ItemRow';
+
+export default function ItemsField({ boxId, isNew, items, errors, firstError, updateForm }) {
+  const palette = usePalette();
+  const { createId } = useServices();
+  const [activeItemId, setActiveItemId] = useState(null);
+
+  function addBlankItem() {
+    const item = { id: createId(), name: '', quantity: 1, source: 'manual' };
+    setActiveItemId(item.id);
+    updateForm((form) => addRecords(form, 'items', [item]));
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">{strings.boxEdit.items.title}</AppText>
+      <ScanContentsButton boxId={boxId} isNew={isNew} destination="form" variant="tinted" />
+      <View style={[styles.list, { backgroundColor: palette.card, borderColor: palette.border }]}>
+        {items.map((item, index) => (
+          <ItemRow
+            key={item.id}
+            item={item}
+            error={errors[item.id]}
+            revealRequest={firstError?.key === item.id && firstError}
+            isActive={item.id === activeItemId}
+            updateForm={updateForm}
+            onActivate={setActiveItemId}
+            onAddNext={index === items.length - 1 ? addBlankItem : undefined}
+          />
+        ))}
+        <Button variant="plain" icon="add" label={strings.boxEdit.items.add} onPress={addBlankItem} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+  list: { marginTop: 2, borderWidth: 1, borderRadius: RADIUS.control, overflow: 'hidden' },
+});

@@ -1,0 +1,27 @@
+// The number that a row shares with its outlines, on a disc of the row's colour.
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import { OUTLINE_NUMERAL_COLOR } from '../../constants/OutlineColors';
+
+export default function NumberDisc({ row, style }) {
+  return (
+    <View style={[styles.disc, { backgroundColor: row.color }, style]}>
+      <AppText variant="badge" allowFontScaling={false} style={styles.numeral}>
+        {row.number}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    position: 'absolute',
+    width: 20,
+    height: 20,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  numeral: { color: OUTLINE_NUMERAL_COLOR },
+});

@@ -1,0 +1,76 @@
+// The body of the review: photo, rows and the confirm button. The photo stays in view while the rows scroll,
+// unless the window is short or the keyboard needs the room.
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import AutoScrollView from '../../components/AutoScrollView';
+import Button from '../../components/Button';
+import ScrollTarget from '../../components/ScrollTarget';
+import StickyFooter from '../../components/StickyFooter';
+import { GUTTER } from '../../constants/Metrics';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { usePendingScan } from '../../hooks/usePendingScan';
+import { usePointNaming } from '../../hooks/usePointNaming';
+import { useReviewConfirmation } from '../../hooks/useReviewConfirmation';
+import { useReviewEditor } from '../../hooks/useReviewEditor';
+import { strings } from '../../locales';
+import { getConfirmLabel } from '../../utils/review/getConfirmLabel';
+import PhotoPanel from './PhotoPanel';
+import SuggestionList from './SuggestionList';
+
+// The window height, in units of the font scale, from which the photo is pinned.
+const MIN_PINNED_LAYOUT_HEIGHT = 660;
+
+export default function Review({ review, boxItems, destination }) {
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const isScanning = usePendingScan(review);
+  const editor = useReviewEditor(review, boxItems);
+  const { pendingPoints, namePoint } = usePointNaming(editor);
+  const { changes, errorsByRowId, confirmReview, isConfirming } = useReviewConfirmation(editor, destination);
+  const [isPhotoEnlarged, setIsPhotoEnlarged] = useState(false);
+
+  const isPhotoPinned = height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
+  const isFirstScan = isScanning && editor.rows.length === 0;
+  const confirmLabel = isFirstScan ? null : getConfirmLabel(changes);
+  const hasItemChanges = changes.addedItems.length + changes.updatedItems.length > 0;
+
+  const photoPanel = (
+    <PhotoPanel
+      editor={editor}
+      pendingPoints={pendingPoints}
+      isEnlarged={isPhotoEnlarged}
+      onNamePoint={namePoint}
+      onToggleSize={() => setIsPhotoEnlarged(!isPhotoEnlarged)}
+    />
+  );
+
+  return (
+    <>
+      {isPhotoPinned && (
+        <View style={[styles.pinnedPhoto, isKeyboardVisible && styles.hidden]}>{photoPanel}</View>
+      )}
+      <AutoScrollView contentContainerStyle={styles.content}>
+        {!isPhotoPinned && <ScrollTarget revealRequest={isScanning}>{photoPanel}</ScrollTarget>}
+        {!isFirstScan && (
+          <SuggestionList editor={editor} destination={destination} errorsByRowId={errorsByRowId} />
+        )}
+      </AutoScrollView>
+      <StickyFooter>
+        <Button
+          variant={confirmLabel && !hasItemChanges ? 'secondary' : 'primary'}
+          label={confirmLabel ?? strings.suggestions.confirm.none}
+          isDisabled={confirmLabel === null || isScanning || pendingPoints.length > 0}
+          isBusy={isConfirming}
+          onPress={confirmReview}
+        />
+      </StickyFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pinnedPhoto: { paddingHorizontal: GUTTER },
+  hidden: { display: 'none' },
+  content: { paddingTop: 0, gap: 0 },
+});

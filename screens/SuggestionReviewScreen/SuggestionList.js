@@ -1,0 +1,75 @@
+// Everything below the photo: scan problems, likely and unsure rows, and the ways to add more.
+import { StyleSheet, View } from 'react-native';
+
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import PhotoSourceButtons from '../../components/PhotoSourceButtons';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { strings } from '../../locales';
+import KeepPhotoOption from './KeepPhotoOption';
+import ScanProblemNotice from './ScanProblemNotice';
+import SuggestionRow from './SuggestionRow';
+
+export default function SuggestionList({ editor, destination, errorsByRowId }) {
+  const { boxId, photos, rows } = editor;
+  const { formatFoundHeading, unsureHeading, typeItem, addPhoto, addPhotoFromLibrary } = strings.suggestions;
+  const likelyRows = rows.filter((row) => row.isLikely);
+  const unsureRows = rows.filter((row) => !row.isLikely);
+  const foundCount = likelyRows.filter((row) => row.source === 'ai').length;
+  const foundHeading = foundCount > 0 ? formatFoundHeading(foundCount) : null;
+  useAnnouncement(foundHeading);
+
+  function renderRow(row) {
+    return <SuggestionRow key={row.id} row={row} editor={editor} error={errorsByRowId[row.id]} />;
+  }
+
+  return (
+    <View style={styles.list}>
+      {photos.map((photo) => (
+        <ScanProblemNotice key={photo.id} photo={photo} editor={editor} />
+      ))}
+      {foundHeading && (
+        <AppText role="heading" aria-level={2} variant="title">
+          {foundHeading}
+        </AppText>
+      )}
+      {likelyRows.map(renderRow)}
+      {unsureRows.length > 0 && (
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="groupCaption"
+          color="mutedText"
+          style={styles.groupStart}
+        >
+          {unsureHeading}
+        </AppText>
+      )}
+      {unsureRows.map(renderRow)}
+      <Button
+        variant="secondary"
+        icon="add"
+        label={typeItem}
+        onPress={() => editor.addTypedRow()}
+        style={styles.groupStart}
+      />
+      <PhotoSourceButtons
+        request={{ boxId, destination, purpose: 'scan' }}
+        cameraLabel={addPhoto}
+        libraryLabel={addPhotoFromLibrary}
+        variant="tinted"
+        onImported={() => editor.showPhoto(null)}
+      />
+      {photos
+        .filter((photo) => !photo.isSaved)
+        .map((photo) => (
+          <KeepPhotoOption key={photo.id} photo={photo} editor={editor} />
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingTop: 4, gap: 8 },
+  groupStart: { marginTop: 8 },
+});

@@ -12,6 +12,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import Toast from '../components/Toast';
+import { useLabelLinks } from '../hooks/useLabelLinks';
 import { usePalette } from '../hooks/usePalette';
 import { strings } from '../locales';
 import { initializeStore, selectSessionStatus } from '../store';
@@ -35,6 +36,8 @@ export default function RootNavigator() {
   useEffect(() => {
     if (isReady) SplashScreen.hide();
   }, [isReady]);
+
+  useLabelLinks(isReady && sessionStatus === 'signedIn');
 
   if (!isReady) return null;
   if (sessionStatus === 'loadFailed') {

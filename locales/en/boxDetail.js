@@ -1,2 +1,36 @@
 // Strings of the Box detail screen and the photo viewer.
-export default {};
+export default {
+  title: 'Box',
+  noLocation: 'No location',
+  formatSharedBy: (email) => `Shared by ${email}`,
+  roles: { editor: 'Can edit', viewer: 'View only' },
+  favorite: 'Favorite',
+  addItems: 'Add items',
+  printLabel: 'Print label',
+  share: 'Share',
+  formatQuantity: (quantity) => `× ${quantity}`,
+  formatShowAll: (count) => `Show all ${count} items`,
+  empty: {
+    title: 'Nothing in this box yet',
+    editableMessage: 'Take a photo of what is inside, then confirm the suggested items.',
+    readOnlyMessage: "Its owner hasn't listed any items.",
+  },
+  photos: 'Photos',
+  formatPhotoPosition: (position, count) => `Photo ${position} of ${count}`,
+  details: 'Details',
+  category: 'Category',
+  tags: 'Tags',
+  notes: 'Notes',
+  attachments: 'Attachments',
+  reminder: 'Reminder',
+  label: 'Label',
+  qrCode: 'QR code of this box',
+  qrCodeHint:
+    'Scanning this code opens the box. It stays the same when you edit the box or reprint its label.',
+  viewer: {
+    previous: 'Previous photo',
+    next: 'Next photo',
+    empty: 'This box has no photos',
+    connectHint: 'Connect to download it.',
+  },
+};

@@ -1,0 +1,19 @@
+// The body of Box detail for a box that cannot be shown, in the words that the Scan tab uses.
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import ScreenScrollView from '../../components/ScreenScrollView';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { describeScanOutcome } from '../../utils/describeScanOutcome';
+
+export default function UnavailableBox({ status, box, isBusy, onAction }) {
+  const { icon, title, message, actionLabel } = describeScanOutcome(status, box);
+  useAnnouncement(title);
+
+  return (
+    <ScreenScrollView>
+      <EmptyState icon={icon} title={title} message={message}>
+        {actionLabel && <Button label={actionLabel} isBusy={isBusy} onPress={onAction} />}
+      </EmptyState>
+    </ScreenScrollView>
+  );
+}

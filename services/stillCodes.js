@@ -1,0 +1,40 @@
+// Reads QR codes from still images: a picture from the running camera, or a photo from the library.
+import { scanFromURLAsync } from 'expo-camera';
+import { File } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import { convertToViewBounds, locateCode } from '../utils/codeGeometry';
+
+const PICTURE_OPTIONS = { quality: 0.7, shutterSound: false };
+
+/** Resolves to a result for every code that `camera` sees, in view coordinates, or to none if the capture fails. */
+export async function captureCameraResults(camera, viewSize) {
+  try {
+    const picture = await camera.takePictureAsync(PICTURE_OPTIONS);
+    const results = await scanFromURLAsync(picture.uri, ['qr']).finally(() => new File(picture.uri).delete());
+    return results.map(({ data, bounds }) => ({
+      data,
+      bounds: convertToViewBounds(bounds, picture, viewSize),
+    }));
+  } catch {
+    return [];
+  }
+}
+
+/** Resolves to the located codes of a photo that the user picks, or to null if the user cancels. */
+export async function pickPhotoCodes() {
+  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+  if (canceled) return null;
+
+  // Rendering applies the EXIF orientation, which the iOS decoder ignores when it reports bounds. The photo is
+  // not downscaled, because a distant label needs every pixel.
+  const context = ImageManipulator.manipulate(assets[0].uri);
+  const image = await context.renderAsync();
+  const photo = await image.saveAsync();
+  image.release();
+  context.release();
+
+  const results = await scanFromURLAsync(photo.uri, ['qr']);
+  return results.map((result) => locateCode(result, photo));
+}

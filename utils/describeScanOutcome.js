@@ -1,0 +1,20 @@
+// The text and appearance of each reason why a label or a link opens no box.
+import { strings } from '../locales/index.js';
+
+const APPEARANCES_BY_STATUS = {
+  pending: {},
+  foreign: { tone: 'warning', icon: 'qr-code-outline', isTransient: true },
+  forbidden: { tone: 'danger', icon: 'lock-closed-outline' },
+  unverified: { tone: 'danger', icon: 'lock-closed-outline' },
+  trashed: { tone: 'warning', icon: 'trash-outline', actionLabel: strings.common.restore },
+  offline: { tone: 'neutral', icon: 'cloud-offline-outline', actionLabel: strings.common.retry },
+  noCode: { tone: 'warning', icon: 'image-outline', isTransient: true },
+  invalidPhoto: { tone: 'danger', icon: 'image-outline', isTransient: true },
+};
+
+/** Returns `{ title, message?, tone?, icon?, actionLabel?, isTransient? }`. A trashed `box` is named. */
+export function describeScanOutcome(status, box) {
+  const description = { ...APPEARANCES_BY_STATUS[status], ...strings.labelScan.outcomes[status] };
+  if (status === 'trashed' && box) return { ...description, message: strings.labelScan.formatBoxTitle(box) };
+  return description;
+}

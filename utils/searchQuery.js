@@ -4,7 +4,8 @@ import pluralize from 'pluralize';
 import { foldText } from '../domain/text.js';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
-const IGNORED_CHARACTER_PATTERN = /['-]/g;
+// Apostrophes, hyphens, and the invisible soft hyphens, joiners, direction marks and emoji selectors.
+const IGNORED_CHARACTER_PATTERN = /[\ufe0f'`\-\u00ad\u200c-\u200f\u202a-\u202e]/g;
 const OUTER_PUNCTUATION_PATTERN = /^[",.;:!?]+|[",.;:!?]+$/g;
 const BOX_NUMBER_PATTERN = /^(?:box ?)?(?:#|no\.?|number)? ?(\d+)\.?$/;
 const SINGULAR_PATTERN = /^[a-z]{3,}$/;

@@ -1,11 +1,12 @@
 // The Boxes tab: every active box, filtered and sorted.
-import { router, useScrollToTop } from 'expo-router';
+import { useScrollToTop } from 'expo-router';
 import { useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AccountNotices from '../../components/AccountNotices';
 import BoxCardList from '../../components/BoxCardList';
+import DraftNotice from '../../components/DraftNotice';
 import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
@@ -62,9 +63,8 @@ export default function BoxListScreen() {
         onRefresh={refreshBoxes}
         ListHeaderComponent={
           <>
-            <View style={styles.notices}>
-              <AccountNotices />
-            </View>
+            <AccountNotices style={styles.notice} />
+            <DraftNotice style={styles.notice} />
             {filteredBoxes.length > 0 && <SortBar boxCount={filteredBoxes.length} />}
           </>
         }
@@ -78,5 +78,5 @@ export default function BoxListScreen() {
 
 const styles = StyleSheet.create({
   filter: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 8 },
-  notices: { paddingHorizontal: GUTTER, gap: 8 },
+  notice: { marginHorizontal: GUTTER, marginVertical: 4 },
 });

@@ -42,10 +42,12 @@ function SearchResults({ text }) {
   const results = useMemo(() => searchInventory(searchIndex, query), [searchIndex, query]);
   const [expansion, setExpansion] = useState({ query, groups: [] });
   const expandedGroups = expansion.query === query ? expansion.groups : [];
+  const sections = buildSections(results, expandedGroups);
+  const hasResults = sections.length > 0;
 
   useEffect(() => {
-    listRef.current.getScrollResponder().scrollTo({ y: 0, animated: false });
-  }, [text]);
+    if (hasResults) listRef.current.scrollToLocation({ sectionIndex: 0, itemIndex: 0, animated: false });
+  }, [hasResults, query]);
 
   function renderRow({ item, index, section }) {
     return (
@@ -73,7 +75,7 @@ function SearchResults({ text }) {
   return (
     <SectionList
       ref={listRef}
-      sections={buildSections(results, expandedGroups)}
+      sections={sections}
       keyExtractor={(result, index) => String(index)}
       renderItem={renderRow}
       renderSectionHeader={renderSectionHeader}

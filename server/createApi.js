@@ -7,7 +7,7 @@ import { createAuthenticator } from './http/createAuthenticator.js';
 import { createErrorHandler } from './http/createErrorHandler.js';
 import { createUploadReceiver } from './http/createUploadReceiver.js';
 import { HttpError } from './http/HttpError.js';
-import { MAX_JSON_BODY_BYTES } from './limits.js';
+import { MAX_JSON_BODY_BYTES, RATE_LIMITS } from './limits.js';
 import { createAccountRoutes } from './routes/createAccountRoutes.js';
 import { createBoxRoutes } from './routes/createBoxRoutes.js';
 import { createMediaRoutes } from './routes/createMediaRoutes.js';
@@ -39,13 +39,14 @@ function rejectUnknownRoute(request) {
  * - `reportError(message, error)`
  * - `purchases` (optional): `{ verifyReceipt({ userId, receipt }) }`, which resolves to `{ isPro }`
  * - `appleVerifier` (optional): see createAppleVerifier
+ * - `rateLimits` (optional): replaces RATE_LIMITS
  * - `trustedProxies` (optional): a value for Express's `trust proxy` setting
  */
 export function createApi(dependencies) {
-  const { detector, reportError, trustedProxies = false } = dependencies;
+  const { detector, reportError, rateLimits = RATE_LIMITS, trustedProxies = false } = dependencies;
   const context = {
     ...dependencies,
-    rateLimiter: createRateLimiter(),
+    rateLimiter: createRateLimiter(rateLimits),
     receiveUpload: createUploadReceiver(),
   };
 

@@ -19,7 +19,7 @@ import EmailCorrectionForm from './EmailCorrectionForm';
 import FieldError from './FieldError';
 import Notice from './Notice';
 
-export default function EmailVerificationForm() {
+export default function EmailVerificationForm({ onVerified }) {
   const dispatch = useDispatch();
   const { showToast } = useToast();
   const email = useSelector(selectUser)?.email;
@@ -35,6 +35,7 @@ export default function EmailVerificationForm() {
       setDeliveryNotice(null);
       await dispatch(verifyEmail(code));
       showToast({ title: strings.account.verification.done });
+      onVerified?.();
     },
   });
 

@@ -31,7 +31,7 @@ export default function SignInLayout({ title, message, children }) {
             {message}
           </AppText>
         </View>
-        <View style={[styles.card, { backgroundColor: palette.card }]}>{children}</View>
+        <View style={[styles.card, palette.card]}>{children}</View>
       </ScreenScrollView>
     </ScreenContainer>
   );
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   card: {
     padding: 24,
     paddingBottom: 16,
+    borderWidth: 1,
     borderRadius: RADIUS.prompt,
     boxShadow: '0 10px 20px rgba(0, 0, 0, 0.15)',
     gap: 16,

@@ -1,8 +1,10 @@
 // Strings of sign-in, sign-up and password reset.
 import { MIN_PASSWORD_LENGTH } from '../../domain/limits.js';
+import common from './common.js';
 
 export default {
-  tagline: "Know what's in every box without opening it.",
+  signInHeadings: { title: common.appName, message: "Know what's in every box." },
+  signUpHeadings: { title: 'Join Underlid', message: 'A free account holds your boxes.' },
   email: 'Email',
   emailPlaceholder: 'name@example.com',
   password: 'Password',
@@ -20,7 +22,7 @@ export default {
   forgotPassword: 'Forgot password?',
   sessionExpired: {
     title: "You've been signed out",
-    message: "Sign in again to carry on. Anything that hadn't synced is still on this phone.",
+    message: 'Sign in again. Your changes are safe on this phone.',
   },
   apple: {
     divider: 'or',

@@ -99,22 +99,22 @@ export default function OfflineDownloadCard() {
           onPress={prepareDownload}
         />
       )}
+      {sizes && phase !== 'running' && (
+        <AppText variant="caption" color="mutedText" style={styles.usage}>
+          {messages.formatUsage(formatBytes(sizes.usedBytes))}
+        </AppText>
+      )}
       {sizes && (
-        <>
-          <AppText variant="caption" color="mutedText" style={styles.usage}>
-            {messages.formatUsage(formatBytes(sizes.usedBytes))}
-          </AppText>
-          <ConfirmDialog
-            isVisible={isPromptVisible}
-            tone="accent"
-            icon="cloud-download"
-            title={messages.formatPromptTitle(formatBytes(sizes.remainingBytes))}
-            message={messages.formatPromptMessage(formatBytes(sizes.totalBytes))}
-            confirmLabel={messages.confirm}
-            onConfirm={startDownload}
-            onClose={() => setIsPromptVisible(false)}
-          />
-        </>
+        <ConfirmDialog
+          isVisible={isPromptVisible}
+          tone="accent"
+          icon="cloud-download"
+          title={messages.formatPromptTitle(formatBytes(sizes.remainingBytes))}
+          message={messages.formatPromptMessage(formatBytes(sizes.totalBytes))}
+          confirmLabel={messages.confirm}
+          onConfirm={startDownload}
+          onClose={() => setIsPromptVisible(false)}
+        />
       )}
     </Card>
   );

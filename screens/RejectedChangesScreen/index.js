@@ -66,7 +66,7 @@ export default function RejectedChangesScreen() {
             icon={hasPendingChanges ? 'cloud-upload-outline' : 'cloud-done-outline'}
             {...(hasPendingChanges ? messages.pending : messages.empty)}
           >
-            <Button label={strings.common.done} onPress={navigateBack} />
+            <Button label={messages.goBack} onPress={navigateBack} />
           </EmptyState>
         }
         contentContainerStyle={[styles.list, { paddingBottom: GUTTER + insets.bottom }]}

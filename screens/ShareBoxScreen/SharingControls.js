@@ -21,7 +21,9 @@ export default function SharingControls({ box }) {
 
   return (
     <>
-      <BoxPreview box={box} />
+      <Card style={styles.preview}>
+        <BoxPreview box={box} />
+      </Card>
       {!isOnline && (
         <Notice
           tone="warning"
@@ -53,5 +55,6 @@ export default function SharingControls({ box }) {
 }
 
 const styles = StyleSheet.create({
+  preview: { padding: 12 },
   hint: { paddingHorizontal: 16 },
 });

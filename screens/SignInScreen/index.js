@@ -42,7 +42,7 @@ export default function SignInScreen() {
   }
 
   return (
-    <SignInLayout title={strings.common.appName} message={strings.signIn.tagline}>
+    <SignInLayout {...(isSignUp ? strings.signIn.signUpHeadings : strings.signIn.signInHeadings)}>
       {isSessionExpired && !isSignUp && <Notice {...strings.signIn.sessionExpired} />}
       <EmailField
         {...form.getFieldProps('email')}

@@ -27,13 +27,13 @@ import {
   listNames,
   setUpStoreTests,
 } from './support/fixtures.js';
-import { seedInventory } from './support/seedInventory.js';
+import { insertBoxes } from './support/insertBoxes.js';
 
 const { backend, createDevice, createUserWithDevice } = await setUpStoreTests();
 
 async function createInventory(boxCount, itemsPerBox) {
   const account = await backend.createAccount();
-  const boxIds = seedInventory(backend.db, account.user, { boxCount, itemsPerBox });
+  const boxIds = insertBoxes(backend.db, account.user, { boxCount, itemsPerBox });
   return { boxIds, device: await createDevice(account) };
 }
 

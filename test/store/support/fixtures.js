@@ -106,11 +106,10 @@ export function waitForRequest(device, urlPrefix) {
 export function holdNextResponse(device) {
   const previousInterceptor = device.interceptRequest;
   return new Promise((resolve) => {
-    device.interceptRequest = async (request, sendRequest) => {
+    device.interceptRequest = (request, sendRequest) => {
       device.interceptRequest = previousInterceptor;
-      const body = await sendRequest();
-      await new Promise((releaseResponse) => resolve(releaseResponse));
-      return body;
+      const waitForRelease = () => new Promise((releaseResponse) => resolve(releaseResponse));
+      return previousInterceptor(request, sendRequest).finally(waitForRelease);
     };
   });
 }

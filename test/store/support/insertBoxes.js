@@ -6,7 +6,7 @@ import { commitChange } from '../../../server/inventory/commitChange.js';
 import { createItem } from '../../../server/inventory/items.js';
 
 /** Returns the ids of the new boxes. */
-export function seedInventory(db, user, { boxCount, itemsPerBox }) {
+export function insertBoxes(db, user, { boxCount, itemsPerBox }) {
   const boxIds = Array.from({ length: boxCount }, () => randomUUID());
   commitChange(db, { user, now: Date.now() }, (change) => {
     for (const [boxIndex, boxId] of boxIds.entries()) {

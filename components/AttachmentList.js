@@ -4,10 +4,14 @@ import { useDispatch } from 'react-redux';
 
 import { MIN_TOUCH_SIZE } from '../constants/Metrics';
 import { useAsyncAction } from '../hooks/useAsyncAction';
+import { useToast } from '../hooks/useToast';
 import { strings } from '../locales';
+import { isConnectionError } from '../services/ApiError';
 import { shareFile } from '../services/sharing';
 import { loadFile } from '../store';
 import { formatBytes } from '../utils/formatBytes';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { joinDetails } from '../utils/joinDetails';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
@@ -29,13 +33,20 @@ export default function AttachmentList({ attachments, onRemove }) {
 
 function AttachmentRow({ id, fileName, mimeType, sizeBytes, uploadState, onRemove }) {
   const dispatch = useDispatch();
-  const { openHint, uploadStates, formatRemove } = strings.pro.attachments;
-  const details = [formatBytes(sizeBytes), uploadStates[uploadState]].filter(Boolean).join(' · ');
+  const { showToast, showError } = useToast();
+  const { openHint, notOnDevice, uploadStates, formatRemove } = strings.pro.attachments;
+  const details = joinDetails(formatBytes(sizeBytes), uploadStates[uploadState]);
+
+  function showOpenError(error) {
+    if (isConnectionError(error))
+      showToast({ title: getErrorMessage(error), message: notOnDevice, tone: 'warning' });
+    else showError(error);
+  }
 
   const [openAttachment, isOpening] = useAsyncAction(async () => {
     const uri = await dispatch(loadFile({ kind: 'attachment', id }));
     await shareFile({ uri, fileName, mimeType });
-  });
+  }, showOpenError);
 
   return (
     <View style={styles.row}>

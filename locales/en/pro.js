@@ -24,8 +24,6 @@ export default {
     schedule: 'The email goes out at 9:00 that morning.',
     scheduleToday: "The email goes out at 9:00, or right away if that's past.",
     ownerOnly: "Only the box's owner can change the reminder.",
-    verifyTitle: 'Confirm your email first',
-    verifyMessage: 'Reminders are sent to that address.',
     states: {
       scheduled: 'Email at 9:00',
       sent: 'Email sent',
@@ -36,6 +34,7 @@ export default {
   attachments: {
     add: 'Add file',
     openHint: 'Opens the share sheet',
+    notOnDevice: "This file isn't on your phone yet.",
     uploadStates: { pending: 'Waiting to upload', failed: "Couldn't upload" },
     formatUsage: (count) => `${count} of ${MAX_ATTACHMENTS_PER_BOX} files, up to 20 MB each`,
     formatRemove: (fileName) => `Remove ${fileName}`,
@@ -48,8 +47,8 @@ export default {
     active: 'You have Pro. Thank you!',
     unavailable: "Purchases aren't available in this version. Ask whoever runs your server to turn on Pro.",
     failures: {
-      declined: "The store didn't complete that. You're still on the free plan.",
-      nothing_to_restore: 'No earlier purchase was found for this store account.',
+      billing_failed: "The store didn't complete that. You're still on the free plan.",
+      purchase_not_found: 'No earlier purchase was found for this store account.',
       purchase_unconfirmed:
         "Your purchase is safe, but we couldn't turn on Pro yet. Check your connection, then tap Restore purchases.",
     },

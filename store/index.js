@@ -18,7 +18,7 @@ export {
   measureOfflineDownload,
   startOfflineDownload,
 } from './offlineDownloadThunks.js';
-export { setSortMode } from './preferenceThunks.js';
+export { setLabelFormatId, setSortMode } from './preferenceThunks.js';
 export { requestApi } from './requests.js';
 export {
   deleteAccount,
@@ -33,7 +33,7 @@ export {
 export { selectIsOnline, selectIsSyncing } from './slices/connectionSlice.js';
 export { selectDraft, selectDrafts } from './slices/draftsSlice.js';
 export { selectOfflineCachedAt, selectOfflineDownload } from './slices/offlineDownloadSlice.js';
-export { selectSortMode } from './slices/preferencesSlice.js';
+export { selectLabelFormatId, selectSortMode } from './slices/preferencesSlice.js';
 export { selectPendingChangeCount, selectRejectedChanges } from './slices/queueSlice.js';
 export { selectHasSynced } from './slices/serverCopySlice.js';
 export {

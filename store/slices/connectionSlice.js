@@ -1,7 +1,7 @@
 // Whether the device has a network, whether the server answers, and whether a sync cycle is running.
 import { createSlice } from '@reduxjs/toolkit';
 
-import { sessionEnded } from './sessionSlice.js';
+import { sessionEnded, sessionStarted } from './sessionSlice.js';
 
 const initialState = { isConnected: true, isServerReachable: true, isSyncing: false };
 
@@ -14,7 +14,10 @@ export const connectionSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionEnded, (state) => ({ ...initialState, isConnected: state.isConnected })),
+    builder
+      // A session's first cycle is already scheduled when it starts.
+      .addCase(sessionStarted, (state) => ({ ...state, isSyncing: true }))
+      .addCase(sessionEnded, (state) => ({ ...initialState, isConnected: state.isConnected })),
   selectors: {
     selectIsServerReachable: (state) => state.isServerReachable,
     selectIsOnline: (state) => state.isConnected && state.isServerReachable,

@@ -3,15 +3,16 @@ import { createSlice } from '@reduxjs/toolkit';
 
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { sortMode: 'updated' },
+  initialState: { sortMode: 'updated', labelFormatId: null },
   reducers: {
     preferencesUpdated: (state, { payload }) => ({ ...state, ...payload }),
   },
   selectors: {
     selectPreferences: (state) => state,
     selectSortMode: (state) => state.sortMode,
+    selectLabelFormatId: (state) => state.labelFormatId,
   },
 });
 
 export const { preferencesUpdated } = preferencesSlice.actions;
-export const { selectPreferences, selectSortMode } = preferencesSlice.selectors;
+export const { selectPreferences, selectSortMode, selectLabelFormatId } = preferencesSlice.selectors;

@@ -1,0 +1,59 @@
+// A 401 while the device holds a box that has not been sent.
+import { randomUUID } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { runSyncCycle, saveBox } from '../../store';
+import { dispatchInAct, pressText, submitSignIn } from '../support/accountSteps';
+import { createAccountClient } from '../support/backend/createAccountClient';
+import { renderApp, setUpBackend } from '../support/renderApp';
+import { waitForPathname } from '../support/scanSteps';
+
+const backend = setUpBackend();
+let account;
+
+beforeEach(async () => {
+  account = await backend.createAccount();
+  const { store } = await renderApp({ backend, account, initialUrl: '/settings' });
+  await backend.setFaults([{ mode: 'disconnect' }]);
+  await dispatchInAct(store, saveBox({ boxId: randomUUID(), isNew: true, fields: { name: 'Unsent box' } }));
+  await dispatchInAct(store, async (dispatch) => {
+    await backend.revokeSessions(account.email);
+    await backend.setFaults([]);
+    await dispatch(runSyncCycle());
+  });
+  await waitForPathname('/sign-in');
+});
+
+// The account's own client has a revoked token, so this signs in as a second device.
+async function fetchBoxNames({ email, password, request }) {
+  const { body } = await request('POST', '/auth/signin', { email, password });
+  const boxes = await createAccountClient(backend.url, body).getBoxes();
+  return boxes.map((box) => box.name);
+}
+
+test('the sign-in screen explains the sign-out and keeps the address', () => {
+  expect(screen.getByText("You've been signed out")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Email')).toHaveDisplayValue(account.email);
+});
+
+test('the box syncs when the same user signs in after a restart', async () => {
+  await renderApp({ backend });
+
+  await submitSignIn(account);
+
+  await screen.findByText('Unsent box');
+  await waitFor(async () => expect(await fetchBoxNames(account)).toEqual(['Unsent box']));
+});
+
+test('another user neither sees nor sends the box', async () => {
+  const otherAccount = await backend.createAccount();
+
+  await submitSignIn(otherAccount);
+
+  await screen.findByText('No boxes yet – add your first box');
+  await pressText('Settings');
+  expect(screen.getByText('No pending changes')).toBeOnTheScreen();
+  expect(await otherAccount.getBoxes()).toEqual([]);
+  expect(await fetchBoxNames(account)).toEqual([]);
+});

@@ -30,7 +30,9 @@ export const queueSlice = createSlice({
     },
     changesRemoved: (state, { payload: changeIds }) => removeChanges(state, changeIds),
     changeAcknowledged(state, { payload: changeId }) {
-      state.acknowledgedIds.push(changeId);
+      // A pull may have settled the change while its request was running.
+      const isQueued = original(state).changes.some((change) => change.id === changeId);
+      if (isQueued) state.acknowledgedIds.push(changeId);
     },
   },
   extraReducers: (builder) =>

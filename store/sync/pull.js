@@ -1,4 +1,5 @@
 // Fetches the server's changes and stores them as the new server copy.
+import { isUpload } from '../../domain/applyChange.js';
 import { ApiError } from '../../services/ApiError.js';
 import { listBoxFiles, releaseFiles } from '../files.js';
 import { replayBoxChanges, replayTermChanges, selectAuthor } from '../inventorySelectors.js';
@@ -28,14 +29,17 @@ import { findCancelledUploads } from './uploads.js';
 const INCREMENTAL_PULL_TIMEOUT_MS = 30_000;
 const FULL_PULL_TIMEOUT_MS = 90_000;
 
-// Splits the queue at the time of the request. The response includes the changes acknowledged before it
-// (`settledChanges`); `boxesById` and `termsById` are the server copy with those applied.
-function getConfirmedState(state, requestState) {
+// A change is settled when `response` includes it: it was acknowledged before the request, or it uploads a file
+// that the response lists. `boxesById` and `termsById` are the server copy with the settled changes applied.
+function getConfirmedState(state, { requestState, response }) {
   const acknowledgedIds = new Set(selectAcknowledgedIds(requestState));
-  const settledChanges = selectChanges(state).filter((change) => acknowledgedIds.has(change.id));
+  const serverFileIds = new Set(response.boxes.flatMap(listBoxFiles).map((file) => file.id));
+  const isSettled = (change) =>
+    acknowledgedIds.has(change.id) || (isUpload(change) && serverFileIds.has(change.entityId));
+  const settledChanges = selectChanges(state).filter(isSettled);
   return {
     settledChanges,
-    unsettledChanges: selectChanges(state).filter((change) => !acknowledgedIds.has(change.id)),
+    unsettledChanges: selectChanges(state).filter((change) => !isSettled(change)),
     boxesById: replayBoxChanges(selectServerBoxesById(state), settledChanges, selectAuthor(state)),
     termsById: replayTermChanges(selectServerTermsById(state), settledChanges, selectAuthor(state)),
   };
@@ -88,7 +92,7 @@ async function storeResponse(session, pull) {
   const isSuperseded = cursor !== selectCursor(requestState) && cursor > response.cursor;
   if (isSuperseded) return true;
 
-  const confirmedState = getConfirmedState(state, requestState);
+  const confirmedState = getConfirmedState(state, pull);
   if (since > 0 && !isCompleteResponse(confirmedState.boxesById, response)) return false;
   await storeUser(session, pull);
   await storeInventory(session, pull, confirmedState);

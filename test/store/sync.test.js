@@ -37,6 +37,17 @@ async function createBoxOnTwoDevices() {
   return { account, boxId, itemId: items[0].id, firstDevice, secondDevice };
 }
 
+// Resolves, once the server has answered, to the function that lets the pull finish.
+async function startDelayedPull(device) {
+  const heldResponse = holdNextResponse(device);
+  const pull = device.dispatch(pullChanges());
+  const releaseResponse = await heldResponse;
+  return () => {
+    releaseResponse();
+    return pull;
+  };
+}
+
 test('a box created offline reaches a second device after reconnecting', async () => {
   const { account, device } = await createUserWithDevice();
   await backend.setFaults([{ mode: 'disconnect' }]);
@@ -218,27 +229,33 @@ test('pullChanges rejects at its timeout', async () => {
 test('a delayed pull response does not replace a newer one', async () => {
   const { account, boxId, firstDevice } = await createBoxOnTwoDevices();
   await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Older' });
-  const heldResponse = holdNextResponse(firstDevice);
-  const delayedPull = firstDevice.dispatch(pullChanges());
-  const releaseResponse = await heldResponse;
+  const finishPull = await startDelayedPull(firstDevice);
   await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Newer' });
   await firstDevice.runSync();
 
-  releaseResponse();
-  await delayedPull;
+  await finishPull();
 
   assert.deepEqual(listBoxNames(firstDevice), ['Newer']);
 });
 
+test('a pull that started before an acknowledgement does not remove that change', async () => {
+  const { boxId, firstDevice } = await createBoxOnTwoDevices();
+  const finishPull = await startDelayedPull(firstDevice);
+  await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Renamed' } }));
+  await backend.setFaults([{ mode: 'disconnect', pathPrefix: '/sync' }]);
+  await firstDevice.runSync();
+
+  await finishPull();
+
+  assert.deepEqual(listBoxNames(firstDevice), ['Renamed']);
+});
+
 test('a delayed pull response does not undo a purchase', async () => {
   const { account, device } = await createUserWithDevice();
-  const heldResponse = holdNextResponse(device);
-  const delayedPull = device.dispatch(pullChanges());
-  const releaseResponse = await heldResponse;
+  const finishPull = await startDelayedPull(device);
   await device.dispatch(updateUser({ ...account.user, isPro: true }));
 
-  releaseResponse();
-  await delayedPull;
+  await finishPull();
 
   assert.equal(device.select(selectUser).isPro, true);
 });

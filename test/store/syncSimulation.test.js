@@ -10,10 +10,12 @@ import { createSimulation, INITIAL_USER_INDEXES } from './simulation/createSimul
 import { DEVICE_ACTIONS } from './simulation/deviceActions.js';
 import {
   assertConverged,
-  assertNoDeletedRecords,
+  assertNothingReturned,
+  assertNoRegression,
   assertNothingLost,
   assertOnlyPermittedBoxes,
   assertRejectionsAreConflicts,
+  listBoxes,
 } from './simulation/invariants.js';
 import { USER_ACTIONS } from './simulation/userActions.js';
 import { setUpStoreTests } from './support/fixtures.js';
@@ -33,6 +35,9 @@ const ACTION_WEIGHTS = {
   toggleTrash: 2,
   shareBox: 2,
   crashDuringSync: 2,
+  skewClock: 4,
+  startDelayedPull: 3,
+  startDelayedSync: 2,
 };
 
 const stepArbitrary = fc.noBias(
@@ -61,19 +66,23 @@ const { backend } = await setUpStoreTests();
 
 async function runStep(simulation, { actionName, deviceIndex, choice }) {
   const device = simulation.devices[deviceIndex];
+  const [previousAccount, previousBoxes] = [simulation.getAccount(device), listBoxes(device)];
   try {
     await ACTIONS[actionName](simulation, device, choice);
   } catch (error) {
     if (error.code !== 'storage_error') throw error;
   }
   assertOnlyPermittedBoxes(simulation, device, simulation.history.pastAndCurrentShares);
+  const hasSameData =
+    simulation.getAccount(device) === previousAccount && actionName !== 'switchUserAfterSignOut';
+  if (hasSameData) assertNoRegression(simulation, device, previousBoxes);
 }
 
 // Signing in reloads the user's data from device storage, including work left behind by a 401.
 async function syncEveryUserOnEveryDevice(simulation, inspectDevice) {
   for (const device of simulation.devices) {
     device.deviceStorage.failWriteAfter(Infinity);
-    await simulation.releaseResponses(device);
+    await DEVICE_ACTIONS.releaseResponses(simulation, device);
     for (const account of simulation.accounts) {
       await simulation.signInUser(device, account);
       assert.equal(await device.runSync(), true);
@@ -87,7 +96,7 @@ async function runSimulation(steps) {
   for (const step of [...INITIAL_STEPS, ...steps]) await runStep(simulation, step);
 
   const rejectedChanges = [];
-  await syncEveryUserOnEveryDevice(simulation, (device) => assertNoDeletedRecords(simulation, device));
+  await syncEveryUserOnEveryDevice(simulation, (device) => assertNothingReturned(simulation, device));
   await syncEveryUserOnEveryDevice(simulation, async (device) => {
     await assertConverged(simulation, device);
     assertOnlyPermittedBoxes(simulation, device, simulation.history.currentShares);

@@ -56,7 +56,8 @@ export async function createSimulation(backend) {
   for (const [index, device] of devices.entries()) {
     Object.assign(device, {
       faults: [],
-      heldOperations: [],
+      heldSyncs: [],
+      heldPulls: [],
       interceptRequest: createInterceptor(device, history),
     });
     await signInUser(device, accounts[INITIAL_USER_INDEXES[index]]);
@@ -73,15 +74,6 @@ export async function createSimulation(backend) {
     createUniqueValue() {
       valueCount += 1;
       return `Value ${valueCount}`;
-    },
-
-    /** Delivers the device's held responses, newest first, and waits for the operations that sent them. */
-    async releaseResponses(device) {
-      const heldOperations = device.heldOperations.splice(0).reverse();
-      for (const { releaseResponse, operation } of heldOperations) {
-        releaseResponse();
-        await operation;
-      }
     },
   };
 }

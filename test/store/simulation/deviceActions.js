@@ -5,7 +5,7 @@ import { deleteSession } from '../../../server/accounts/sessions.js';
 import { pullChanges, signOut } from '../../../store/index.js';
 import { selectChanges } from '../../../store/slices/queueSlice.js';
 import { holdNextResponse } from '../support/fixtures.js';
-import { assertNoDeletedRecords, assertOnlyPermittedBoxes } from './invariants.js';
+import { assertNothingReturned, assertOnlyPermittedBoxes } from './invariants.js';
 import { pickElement } from './userActions.js';
 
 const FAULTS = ['dropRequest', 'dropResponse', 'captivePortal'];
@@ -15,20 +15,28 @@ async function startHeldOperation(device, startOperation) {
   const heldResponse = holdNextResponse(device);
   // A restart or a storage failure may end the operation, as it may on a real device.
   const operation = startOperation().catch(() => {});
-  device.heldOperations.push({ operation, releaseResponse: await heldResponse });
+  return { operation, releaseResponse: await heldResponse };
+}
+
+// Delivers the held responses, newest first.
+async function finishOperations(heldOperations) {
+  for (const { releaseResponse, operation } of heldOperations.splice(0).reverse()) {
+    releaseResponse();
+    await operation;
+  }
 }
 
 export const DEVICE_ACTIONS = {
   async runSync(simulation, device) {
-    await simulation.releaseResponses(device);
+    await finishOperations(device.heldSyncs);
     if (!(await device.runSync())) return;
     assertOnlyPermittedBoxes(simulation, device, simulation.history.currentShares);
-    assertNoDeletedRecords(simulation, device);
+    assertNothingReturned(simulation, device);
   },
 
   // One request fails, and in half of the cases so does the pull that follows it.
   async runSyncWithFault(simulation, device, choice) {
-    await simulation.releaseResponses(device);
+    await finishOperations(device.heldSyncs);
     const faults = Array(1 + (choice % 2)).fill(pickElement(FAULTS, choice));
     device.faults = [...Array(choice % 5).fill('none'), ...faults];
     await device.runSync();
@@ -36,13 +44,18 @@ export const DEVICE_ACTIONS = {
   },
 
   async startDelayedSync(simulation, device) {
-    await simulation.releaseResponses(device);
-    await startHeldOperation(device, () => device.runSync());
+    await finishOperations(device.heldSyncs);
+    device.heldSyncs.push(await startHeldOperation(device, () => device.runSync()));
   },
 
-  startDelayedPull: (simulation, device) => startHeldOperation(device, () => device.dispatch(pullChanges())),
+  async startDelayedPull(simulation, device) {
+    device.heldPulls.push(await startHeldOperation(device, () => device.dispatch(pullChanges())));
+  },
 
-  releaseResponses: (simulation, device) => simulation.releaseResponses(device),
+  async releaseResponses(simulation, device) {
+    await finishOperations(device.heldPulls);
+    await finishOperations(device.heldSyncs);
+  },
 
   skewClock(simulation, device, choice) {
     device.clock.skewMs = pickElement(CLOCK_SKEWS_MS, choice);
@@ -53,7 +66,7 @@ export const DEVICE_ACTIONS = {
   restartApp: (simulation, device) => device.restartApp(),
 
   async crashDuringSync(simulation, device, choice) {
-    await simulation.releaseResponses(device);
+    await finishOperations(device.heldSyncs);
     device.deviceStorage.failWriteAfter(choice % 7);
     await device.runSync();
     device.deviceStorage.failWriteAfter(Infinity);
@@ -61,7 +74,7 @@ export const DEVICE_ACTIONS = {
   },
 
   async switchUserAfterExpiry(simulation, device, choice) {
-    await simulation.releaseResponses(device);
+    await finishOperations(device.heldSyncs);
     deleteSession(simulation.db, device.token);
     await device.runSync();
     device.deviceStorage.failWriteAfter(Infinity);

@@ -1,6 +1,7 @@
 // What must hold during and after a simulation.
 import assert from 'node:assert/strict';
 
+import { isRejected } from '../../../domain/applyChange.js';
 import { TERM_COLLECTIONS } from '../../../domain/terms.js';
 import {
   selectActiveBoxes,
@@ -9,6 +10,7 @@ import {
   selectTermsById,
   selectTrashedBoxes,
 } from '../../../store/index.js';
+import { selectChanges } from '../../../store/slices/queueSlice.js';
 
 // Rejections that a concurrent change explains. 'forbidden' is legitimate only on another user's box.
 const CONFLICT_ERROR_CODES = ['deleted', 'not_trashed', 'name_taken'];
@@ -16,6 +18,8 @@ const CONFLICT_ERROR_CODES = ['deleted', 'not_trashed', 'name_taken'];
 const compareIds = (first, second) => first.id.localeCompare(second.id);
 
 const listRecords = (boxes) => boxes.flatMap((box) => [box, ...box.items, ...box.photos]);
+
+const indexRecords = (boxes) => new Map(listRecords(boxes).map((record) => [record.id, record]));
 
 export function listBoxes(device) {
   return [...device.select(selectActiveBoxes), ...device.select(selectTrashedBoxes)];
@@ -37,9 +41,42 @@ export function assertOnlyPermittedBoxes(simulation, device, shares) {
   }
 }
 
-export function assertNoDeletedRecords({ history }, device) {
-  for (const { id } of listRecords(listBoxes(device).map(convertToServerBox))) {
-    assert.ok(!history.deletedIds.has(id), `Deleted record ${id} is on a synced device`);
+/** A device that has just synced shows no deleted record, and no value that an applied update replaced. */
+export function assertNothingReturned({ history }, device) {
+  const records = indexRecords(listBoxes(device).map(convertToServerBox));
+  for (const id of history.deletedIds)
+    assert.ok(!records.has(id), `Deleted record ${id} is on a synced device`);
+
+  for (const { recordId, field, value, previousValue } of history.updates) {
+    if (!history.appliedValues.has(value)) continue;
+    assert.notEqual(
+      records.get(recordId)?.[field],
+      previousValue,
+      `${value} lost to the value that it replaced`,
+    );
+  }
+}
+
+/** Between two views of one user's boxes, no revision decreases and no record disappears without a cause. */
+export function assertNoRegression({ history }, device, previousBoxes) {
+  const records = indexRecords(listBoxes(device));
+  const hidingChanges = device
+    .select(selectChanges)
+    .filter((change) => change.op === 'delete' || isRejected(change));
+  const hiddenIds = new Set([...hidingChanges, ...history.discardedChanges].map((change) => change.entityId));
+  const isAccountedFor = ({ id }) => records.has(id) || hiddenIds.has(id) || history.deletedIds.has(id);
+
+  for (const previousBox of previousBoxes.filter(({ id }) => !history.deletedIds.has(id))) {
+    const box = records.get(previousBox.id);
+    if (box) {
+      assert.ok(box.revision >= previousBox.revision, `Revision of box ${box.id} decreased`);
+      assert.ok(listRecords([previousBox]).every(isAccountedFor), `A record of box ${box.id} disappeared`);
+    } else {
+      assert.ok(
+        previousBox.role !== 'owner' || isAccountedFor(previousBox),
+        `Box ${previousBox.id} disappeared`,
+      );
+    }
   }
 }
 
@@ -70,7 +107,7 @@ export function assertRejectionsAreConflicts(simulation, device) {
 /** Every saved write is on the server, unless it was deleted, overwritten, listed as rejected or discarded. */
 export async function assertNothingLost({ accounts, history }, rejectedChanges) {
   const serverBoxes = (await Promise.all(accounts.map((account) => account.getBoxes()))).flat();
-  const records = new Map(listRecords(serverBoxes).map((record) => [record.id, record]));
+  const records = indexRecords(serverBoxes);
   const unsentChanges = [...rejectedChanges, ...history.discardedChanges];
 
   for (const [id, { boxId }] of history.creations) {
@@ -85,18 +122,8 @@ export async function assertNothingLost({ accounts, history }, rejectedChanges) 
     }
   }
 
-  for (const { recordId, field, value, previousValue } of history.updates) {
-    if (history.appliedValues.has(value)) {
-      assert.notEqual(
-        records.get(recordId)?.[field],
-        previousValue,
-        `${value} lost to the value it replaced`,
-      );
-    } else {
-      assert.ok(
-        unsentChanges.some(({ payload }) => payload[field] === value),
-        `${value} was never sent`,
-      );
-    }
+  for (const { field, value } of history.updates) {
+    const isUnsent = unsentChanges.some(({ payload }) => payload[field] === value);
+    assert.ok(history.appliedValues.has(value) || isUnsent, `${value} was never sent`);
   }
 }

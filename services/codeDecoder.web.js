@@ -1,4 +1,6 @@
 // Gives expo-camera a bundled QR decoder, because its default one is downloaded from a CDN.
+
+// eslint-disable-next-line import/named -- the rule does not follow the re-exports of this package's types
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { Asset } from 'expo-asset';
 import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';

@@ -8,22 +8,13 @@ import { strings } from '../../locales';
 import PhotoPage from './PhotoPage';
 
 export default function PhotoPager({ photos, index, onIndexChange }) {
-  const palette = usePalette();
   const listRef = useRef(null);
   const { width } = useWindowDimensions();
   const [height, setHeight] = useState(0);
   const [initialIndex] = useState(index);
 
-  function renderArrow(direction, icon, targetIndex) {
-    return (
-      <IconButton
-        icon={icon}
-        color="onFill"
-        label={strings.boxDetail.viewer[direction]}
-        onPress={() => listRef.current.scrollToIndex({ index: targetIndex })}
-        style={[styles[direction], { backgroundColor: palette.scrim }]}
-      />
-    );
+  function scrollByPages(pageCount) {
+    listRef.current.scrollToIndex({ index: index + pageCount });
   }
 
   return (
@@ -52,9 +43,26 @@ export default function PhotoPager({ photos, index, onIndexChange }) {
           />
         )}
       />
-      {index > 0 && renderArrow('previous', 'chevron-back', index - 1)}
-      {index < photos.length - 1 && renderArrow('next', 'chevron-forward', index + 1)}
+      {index > 0 && (
+        <ArrowButton direction="previous" icon="chevron-back" onPress={() => scrollByPages(-1)} />
+      )}
+      {index < photos.length - 1 && (
+        <ArrowButton direction="next" icon="chevron-forward" onPress={() => scrollByPages(1)} />
+      )}
     </View>
+  );
+}
+
+function ArrowButton({ direction, icon, onPress }) {
+  const palette = usePalette();
+  return (
+    <IconButton
+      icon={icon}
+      color="onFill"
+      label={strings.boxDetail.viewer[direction]}
+      onPress={onPress}
+      style={[styles[direction], { backgroundColor: palette.scrim }]}
+    />
   );
 }
 

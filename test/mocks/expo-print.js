@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
+export const Orientation = { portrait: 'portrait', landscape: 'landscape' };
+
 let printJobs = [];
 let nextErrorCodes = {};
 

@@ -1,0 +1,7 @@
+// The colours of the label preview, which shows white paper in both colour schemes.
+export const PAPER_PALETTE = {
+  backing: '#ECECF0',
+  label: '#FFFFFF',
+  outline: '#C7C7CC',
+  ink: '#000000',
+};

@@ -1,4 +1,5 @@
 // Converts an uploaded image to the stored photo and thumbnail: upright JPEGs with no metadata.
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 import { MAX_PHOTO_SIDE_PIXELS } from '../../domain/limits.js';
@@ -11,13 +12,7 @@ const JPEG_QUALITY = 82;
 sharp.cache(false);
 
 // Images are decoded one at a time, which bounds memory use and leaves worker threads for other requests.
-let queueTail = Promise.resolve();
-
-function enqueueTask(task) {
-  const result = queueTail.then(task);
-  queueTail = Promise.allSettled([result]);
-  return result;
-}
+const enqueueDecoding = pLimit(1);
 
 function resizeToJpeg(buffer, sidePixels) {
   // Some cameras write JPEGs that decode correctly with warnings, which sharp rejects by default.
@@ -34,7 +29,7 @@ function resizeToJpeg(buffer, sidePixels) {
 /** Resolves to the `photo` record and the `buffersByPath` to store for it. */
 export async function encodePhoto(id, buffer) {
   await validateImage(buffer);
-  const { data, info } = await enqueueTask(() => resizeToJpeg(buffer, MAX_PHOTO_SIDE_PIXELS));
+  const { data, info } = await enqueueDecoding(() => resizeToJpeg(buffer, MAX_PHOTO_SIDE_PIXELS));
   const thumbnail = await resizeToJpeg(data, THUMBNAIL_SIDE_PIXELS);
   return {
     photo: { id, width: info.width, height: info.height, sizeBytes: data.length },

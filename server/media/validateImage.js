@@ -2,7 +2,7 @@
 import sharp from 'sharp';
 
 import { HttpError } from '../http/HttpError.js';
-import { MAX_BUFFERED_IMAGE_PIXELS, MAX_IMAGE_PIXELS } from '../limits.js';
+import { MAX_BUFFERED_IMAGE_PIXELS, MAX_IMAGE_PIXELS, MAX_IMAGE_SIDE_PIXELS } from '../limits.js';
 
 const SUPPORTED_FORMATS = ['JPEG', 'PNG', 'WebP'];
 
@@ -24,6 +24,22 @@ function detectFormat(buffer) {
   return Object.keys(SIGNATURES).find((format) => SIGNATURES[format].test(header));
 }
 
+function getMaxPixels({ format, isProgressive, depth }) {
+  if (!isProgressive && format !== 'webp') return MAX_IMAGE_PIXELS;
+  return depth === 'ushort' ? MAX_BUFFERED_IMAGE_PIXELS / 2 : MAX_BUFFERED_IMAGE_PIXELS;
+}
+
+function assertImageSize(metadata) {
+  const { width, height } = metadata;
+  const maxPixels = getMaxPixels(metadata);
+  if (width * height > maxPixels || Math.max(width, height) > MAX_IMAGE_SIDE_PIXELS) {
+    throw new HttpError(
+      'image_too_large',
+      `Image size ${width} x ${height} exceeds ${maxPixels} pixels or ${MAX_IMAGE_SIDE_PIXELS} per side`,
+    );
+  }
+}
+
 export function createDecodeError(cause) {
   return new HttpError('invalid_image', `file is truncated or corrupt: ${cause.message}`);
 }
@@ -35,7 +51,7 @@ export async function validateImage(buffer) {
     throw new HttpError('unsupported_image', `file is ${description}; expected JPEG, PNG or WebP`);
   }
 
-  const { width, height, isProgressive } = await sharp(buffer, {
+  const metadata = await sharp(buffer, {
     limitInputPixels: false,
     failOn: 'truncated',
   })
@@ -43,8 +59,5 @@ export async function validateImage(buffer) {
     .catch((error) => {
       throw createDecodeError(error);
     });
-  const maxPixels = isProgressive || format === 'WebP' ? MAX_BUFFERED_IMAGE_PIXELS : MAX_IMAGE_PIXELS;
-  if (width * height > maxPixels) {
-    throw new HttpError('image_too_large', `Image size ${width} x ${height} exceeds ${maxPixels} pixels`);
-  }
+  assertImageSize(metadata);
 }

@@ -2,6 +2,7 @@
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { sanitizeFileName } from '../../domain/fileName.js';
 import { idSchema } from '../../domain/schemas.js';
 import { commitRequest, parsePathIds } from '../http/changeRequests.js';
 import { parseInput } from '../http/parseInput.js';
@@ -9,22 +10,9 @@ import { authorizeChildWrite } from '../inventory/boxChildren.js';
 import { createAttachment, createPhoto, getReadableRecord } from '../inventory/mediaRecords.js';
 import { encodePhoto } from '../media/encodePhoto.js';
 
-const MAX_FILE_NAME_LENGTH = 255;
-
-// Clients save a download under this name, so it must be a single path segment.
-function sanitizeFileName(fileName) {
-  const baseName = fileName
-    .split(/[/\\]/)
-    .at(-1)
-    .replace(/\p{Cc}/gu, '')
-    .normalize('NFC')
-    .trim();
-  return /^\.*$/.test(baseName) ? 'attachment' : baseName;
-}
-
 const uploadSchema = z.object({ id: idSchema, boxId: idSchema });
 const attachmentSchema = uploadSchema.extend({
-  fileName: z.string().overwrite(sanitizeFileName).max(MAX_FILE_NAME_LENGTH),
+  fileName: z.string().overwrite(sanitizeFileName),
   mimeType: z
     .string()
     .regex(/^[\w.+-]{1,127}\/[\w.+-]{1,127}$/)

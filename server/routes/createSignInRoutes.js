@@ -1,5 +1,6 @@
 // Public routes that start a session: sign-up, sign-in, Apple sign-in and password reset.
 import { Router } from 'express';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { credentialsSchema, emailSchema, verificationCodeSchema } from '../../domain/schemas.js';
@@ -35,6 +36,9 @@ const appleSchema = z.object({
   timeZone: deviceTimeZoneSchema,
 });
 
+// scrypt shares four worker threads with file access and compression, and must not occupy them all.
+const enqueueHashing = pLimit(2);
+
 export function createSignInRoutes(context) {
   const { db, clock, rateLimiter, appleVerifier } = context;
   const router = Router();
@@ -60,7 +64,7 @@ export function createSignInRoutes(context) {
     assertEmailAvailable(db, email);
     await rateLimiter.countEvent('verificationMailsPerEmail', email);
 
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await enqueueHashing(() => hashPassword(password));
     const session = startSession(createUser(db, { email, passwordHash }, clock.now()), timeZone);
     mailCode(session.user, 'verification');
     response.json(session);
@@ -68,10 +72,11 @@ export function createSignInRoutes(context) {
 
   router.post('/auth/signin', async (request, response) => {
     const { email, password, timeZone } = parseInput(signInSchema, request.body);
-    await assertSignInAllowed(email, request.ip);
-
     const passwordHash = getPasswordHash(db, email);
-    const isMatch = await verifyPassword(password, passwordHash);
+    const isMatch = await enqueueHashing(async () => {
+      await assertSignInAllowed(email, request.ip);
+      return verifyPassword(password, passwordHash);
+    });
     // While the hash was computed, concurrent attempts may have reached the limit or reset the password.
     await assertSignInAllowed(email, request.ip);
     if (!isMatch || passwordHash !== getPasswordHash(db, email)) {
@@ -104,7 +109,7 @@ export function createSignInRoutes(context) {
   router.post('/auth/password/reset', async (request, response) => {
     const { email, code, password, timeZone } = parseInput(resetSchema, request.body);
     await rateLimiter.countEvent('passwordResetRequestsPerIp', request.ip);
-    const passwordHash = await hashPassword(password);
+    const passwordHash = await enqueueHashing(() => hashPassword(password));
 
     const user = findUserByEmail(db, email);
     consumeCode(db, { user, purpose: 'passwordReset', code, now: clock.now() });

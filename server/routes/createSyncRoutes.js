@@ -1,4 +1,6 @@
 // GET /sync: everything that changed for the user after the client's cursor.
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -8,8 +10,11 @@ import { serializePull } from '../sync/serializePull.js';
 
 const querySchema = z.object({ since: z.coerce.number().int().min(0).default(0) });
 
+// Most of a compressed pull is random ids, so higher levels cost twice the time to save under 10% of the bytes.
+const COMPRESSION_OPTIONS = { level: 3, brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 export function createSyncRoutes({ db, clock }) {
-  return Router().get('/sync', compression(), (request, response) => {
+  return Router().get('/sync', compression(COMPRESSION_OPTIONS), (request, response) => {
     const { since } = parseInput(querySchema, request.query);
     response.type('json').send(serializePull(db, { userId: request.user.id, since, now: clock.now() }));
   });

@@ -54,8 +54,9 @@ describe('sign-up', () => {
   });
 
   test('succeeds while the mail server is down', async (t) => {
-    const mailer = { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) };
-    assert.equal((await signUp(await setUpBackend(t, { mailer, reportError: t.mock.fn() }))).status, 200);
+    const backend = await setUpBackend(t);
+    await backend.setMailerFailing(true);
+    assert.equal((await signUp(backend)).status, 200);
   });
 
   test('stores neither the password nor the token in plain text', async (t) => {

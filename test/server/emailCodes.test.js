@@ -82,8 +82,8 @@ describe('verification', () => {
   });
 
   test('a resend reports that the mail server is down', async (t) => {
-    const mailer = { sendMail: () => Promise.reject(new Error('ECONNREFUSED')) };
-    const backend = await setUpBackend(t, { mailer, reportError: t.mock.fn() });
+    const backend = await setUpBackend(t);
+    await backend.setMailerFailing(true);
     const account = await backend.createAccount({ isEmailVerified: false });
 
     assertError(await account.request('POST', '/auth/verify/resend'), 503, 'mail_unavailable');

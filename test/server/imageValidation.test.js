@@ -44,6 +44,7 @@ const REJECTED_FILES = [
     'image_too_large',
     /8000 x 8000/,
   ],
+  ['a PNG of 40000 x 1', await createImage(40_000, 1).png().toBuffer(), 413, 'image_too_large', /40000 x 1/],
   ['a 25 MB file', Buffer.concat([SMALL_JPEG], 25 * 1024 * 1024), 413, 'file_too_large', /20 MB/],
 ];
 

@@ -29,6 +29,10 @@ const PASSWORD = 'test-password';
 // scrypt is slow by design, so all test accounts share one hash.
 const passwordHashPromise = hashPassword(PASSWORD);
 
+function reportUnexpectedError(message, error) {
+  if (!error.message.startsWith('Injected')) console.error(message, error);
+}
+
 /** `overrides` replaces dependencies of createApi, such as `clock`, `mailer` or `detector`. */
 export async function createTestBackend(overrides = {}) {
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'underlid-media-'));
@@ -43,7 +47,7 @@ export async function createTestBackend(overrides = {}) {
     detector: createFakeDetector(),
     purchases: createFakePurchases(),
     appleVerifier: apple.verifier,
-    reportError: console.error,
+    reportError: reportUnexpectedError,
     ...overrides,
   };
   const { clock, mailer, detector } = dependencies;
@@ -85,6 +89,7 @@ export async function createTestBackend(overrides = {}) {
     getRequests: async () => faultLayer.getRequests(),
     setSuggestions: async (suggestions) => detector.setSuggestions(suggestions),
     getMails: async () => mailer.getMails(),
+    setMailerFailing: async (isFailing) => mailer.setFailing(isFailing),
     setPro: async (email, isPro) => setProStatus(db, { userId: getUserId(email), isPro, now: clock.now() }),
     revokeSessions: async (email) => deleteUserSessions(db, getUserId(email)),
     signAppleToken: apple.signToken,

@@ -36,6 +36,7 @@ export async function startBackend() {
     getRequests: () => callBackend('getRequests'),
     setSuggestions: (suggestions) => callBackend('setSuggestions', suggestions),
     getMails: () => callBackend('getMails'),
+    setMailerFailing: (isFailing) => callBackend('setMailerFailing', isFailing),
     setPro: (email, isPro) => callBackend('setPro', email, isPro),
     revokeSessions: (email) => callBackend('revokeSessions', email),
     signAppleToken: (claims) => callBackend('signAppleToken', claims),

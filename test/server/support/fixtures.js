@@ -64,14 +64,14 @@ export function listFiles(directory) {
     .sort();
 }
 
+const temporaryDirectories = [];
+process.once('exit', () => {
+  for (const directory of temporaryDirectories) rmSync(directory, { recursive: true, force: true });
+});
+
 /** The directory is removed when the test process exits, after the servers that use it have stopped. */
 export function createTemporaryDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'underlid-test-'));
   temporaryDirectories.push(directory);
   return directory;
 }
-
-const temporaryDirectories = [];
-process.once('exit', () => {
-  for (const directory of temporaryDirectories) rmSync(directory, { recursive: true, force: true });
-});

@@ -2,9 +2,14 @@
 
 export function createFakeMailer() {
   const mails = [];
+  let isFailing = false;
   return {
     getMails: () => [...mails],
+    setFailing(shouldFail) {
+      isFailing = shouldFail;
+    },
     async sendMail({ to, subject, text }) {
+      if (isFailing) throw new Error('Injected mail failure');
       mails.push({ to, subject, text });
     },
   };

@@ -6,6 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { getAuthorizationHeaders } from './apiClient';
 import { ApiError } from './ApiError';
 import { createDownloadError, verifyDownload } from './downloads';
+import { getSharingDirectory } from './sharingDirectory';
 import { StorageError, wrapStorageErrors } from './StorageError';
 
 // expo-file-system reports the HTTP status of a failed download only in its error message.
@@ -89,6 +90,9 @@ export function createFileStorage(apiClient) {
       for (const name of names) deleteIfPresent(getUserFile(userId, name));
     }),
 
-    deleteAllFiles: wrapStorageErrors((userId) => deleteIfPresent(getUserDirectory(userId))),
+    deleteAllFiles: wrapStorageErrors((userId) => {
+      deleteIfPresent(getUserDirectory(userId));
+      deleteIfPresent(getSharingDirectory());
+    }),
   };
 }

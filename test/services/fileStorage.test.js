@@ -6,6 +6,7 @@ import { waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 
 import { createServices } from '../../services/createServices';
+import { getSharingDirectory } from '../../services/sharingDirectory';
 import {
   cancelOfflineDownload,
   createStore,
@@ -182,4 +183,13 @@ test("signing out deletes the user's files", async () => {
   await store.dispatch(signOut());
 
   expect(Paths.document.size).toBe(0);
+});
+
+test('signing out deletes the copies made for the share sheet', async () => {
+  getSharingDirectory().create();
+  new File(getSharingDirectory(), 'receipt.pdf').write('private');
+
+  await store.dispatch(signOut());
+
+  expect(Paths.cache.size).toBe(0);
 });

@@ -1,7 +1,9 @@
 // The Pro section of Box edit: the reminder and the attachments. On a shared box, the owner's Pro applies.
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { PROMOTION_GRADIENT } from '../../constants/Palette';
 import { strings } from '../../locales';
 import { selectHasProForBox } from '../../store';
 import Button from '../Button';
@@ -42,9 +44,18 @@ export default function ProSection({
         onRemove={onRemoveAttachment}
       />
       {!hasPro && role === 'owner' && (
-        <Button icon="diamond" label={strings.pro.upgrade} onPress={() => router.navigate('/upgrade')} />
+        <Button
+          icon="diamond"
+          label={strings.pro.upgrade}
+          onPress={() => router.navigate('/upgrade')}
+          style={styles.upgradeButton}
+        />
       )}
       {!hasPro && role !== 'owner' && <Notice tone="neutral" message={strings.pro.ownerLacksPro} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  upgradeButton: { marginTop: 4, backgroundColor: PROMOTION_GRADIENT.at(-1) },
+});

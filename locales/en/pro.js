@@ -8,10 +8,10 @@ export default {
   formatLockedFeature: (title) => `${title}, locked`,
   benefits: {
     reminder: { title: 'Reminder', description: 'An email about a box on the day you choose' },
-    attachments: { title: 'Attachments', description: 'Receipts, warranties and manuals, kept with the box' },
+    attachments: { title: 'Attachments', description: 'Keep receipts, warranties and manuals' },
     members: {
       title: 'Shared boxes too',
-      description: 'People who edit your boxes can attach files as well',
+      description: 'Your editors can attach files as well',
     },
   },
   reminder: {

@@ -37,7 +37,12 @@ export default function UpgradeScreen() {
         onPress={navigateBack}
         style={styles.closeButton}
       />
-      <ScrollView indicatorStyle="white" alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        indicatorStyle="white"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.hero}>
           <View style={styles.tile}>
             <Icon name="diamond" size={48} color={PAYWALL_PALETTE.accent} />
@@ -64,7 +69,7 @@ export default function UpgradeScreen() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   closeButton: { marginTop: 6, marginRight: 6, alignSelf: 'flex-end' },
-  content: { flexGrow: 1, padding: 24, justifyContent: 'center', gap: 32 },
+  content: { flexGrow: 1, paddingHorizontal: 24, paddingVertical: 16, justifyContent: 'center', gap: 28 },
   hero: { alignItems: 'center', gap: 6 },
   tile: {
     width: 80,

@@ -28,5 +28,7 @@ export function selectDate(label, date) {
   if (Platform.OS === 'android') fireEvent.press(field);
   const { minimumDate, onValueChange } = Platform.OS === 'android' ? androidDialogProps : field.props;
   if (date < minimumDate) return;
-  act(() => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date));
+  act(() => {
+    onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date);
+  });
 }

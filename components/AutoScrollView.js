@@ -1,12 +1,13 @@
 // The scrolling body of a form above a StickyFooter. It scrolls its ScrollTarget descendants into view, and keeps
 // the focused one in view when the keyboard shrinks the viewport.
 import { useMemo, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { GUTTER } from '../constants/Metrics';
 import { AutoScrollContext } from '../contexts/AutoScrollContext';
 import { getRevealOffset } from '../utils/getRevealOffset';
-import ScreenScrollView from './ScreenScrollView';
 
-export default function AutoScrollView(scrollViewProps) {
+export default function AutoScrollView({ contentStyle, children }) {
   const scrollViewRef = useRef(null);
   const contentViewRef = useRef(null);
   const focusedViewRef = useRef(null);
@@ -18,7 +19,9 @@ export default function AutoScrollView(scrollViewProps) {
         focusedViewRef.current = view;
       },
       revealView(view) {
-        view?.measureLayout(contentViewRef.current, (left, top, width, height) => {
+        const hasLayout = viewportRef.current.height > 0;
+        if (!view || !hasLayout) return;
+        view.measureLayout(contentViewRef.current, (left, top, width, height) => {
           const y = getRevealOffset(viewportRef.current, { top, height });
           if (y !== viewportRef.current.offset) scrollViewRef.current?.scrollTo({ y, animated: true });
         });
@@ -38,15 +41,21 @@ export default function AutoScrollView(scrollViewProps) {
 
   return (
     <AutoScrollContext value={controller}>
-      <ScreenScrollView
+      <ScrollView
         ref={scrollViewRef}
-        innerViewRef={contentViewRef}
-        bottomInset={0}
+        keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onLayout={handleLayout}
         onScroll={handleScroll}
-        {...scrollViewProps}
-      />
+      >
+        <View ref={contentViewRef} collapsable={false} style={[styles.content, contentStyle]}>
+          {children}
+        </View>
+      </ScrollView>
     </AutoScrollContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: GUTTER },
+});

@@ -1,6 +1,7 @@
 // Explains that a photo cannot be taken without camera access, and offers the settings or the photo library.
 import * as Linking from 'expo-linking';
 
+import { useAsyncAction } from '../hooks/useAsyncAction';
 import { useDismissCallback } from '../hooks/useDismissCallback';
 import { strings } from '../locales';
 import Button from './Button';
@@ -8,6 +9,7 @@ import Dialog from './Dialog';
 
 export default function CameraDeniedDialog({ isVisible, onChooseFromLibrary, onClose }) {
   const { runAfterDismiss, handleDismiss } = useDismissCallback();
+  const [showSettings] = useAsyncAction(Linking.openSettings);
   const { title, message, openSettings, choose } = strings.boxEdit.cameraDenied;
 
   function runAction(action) {
@@ -24,7 +26,7 @@ export default function CameraDeniedDialog({ isVisible, onChooseFromLibrary, onC
       onClose={onClose}
       onDismiss={handleDismiss}
     >
-      <Button label={openSettings} onPress={() => runAction(Linking.openSettings)} />
+      <Button label={openSettings} onPress={() => runAction(showSettings)} />
       <Button variant="secondary" label={choose} onPress={() => runAction(onChooseFromLibrary)} />
       <Button variant="plain" isCompact label={strings.common.cancel} onPress={onClose} />
     </Dialog>

@@ -18,7 +18,7 @@ export default {
   shrinkPhoto: 'Shrink photo',
   hints: {
     idle: 'Missed something? Tap it in the photo.',
-    highlighted: 'Something else inside the outline? Tap it.',
+    highlighted: 'Something else in there? Tap it.',
     naming: 'Naming that…',
   },
   point: {

@@ -26,7 +26,7 @@ export default function BoxForm({ box, boxId, isNew }) {
 
   return (
     <>
-      <AutoScrollView contentContainerStyle={styles.content}>
+      <AutoScrollView contentStyle={styles.content}>
         <ScrollTarget revealRequest={getRevealRequest('name')}>
           <TextField
             label={strings.boxEdit.name}

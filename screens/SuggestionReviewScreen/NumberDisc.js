@@ -17,8 +17,8 @@ export default function NumberDisc({ row, style }) {
 const styles = StyleSheet.create({
   disc: {
     position: 'absolute',
-    width: 20,
-    height: 20,
+    width: 19,
+    height: 19,
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',

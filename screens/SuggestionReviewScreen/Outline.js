@@ -7,15 +7,7 @@ import NumberDisc from './NumberDisc';
 
 const HIGHLIGHT_FILL_ALPHA = '40';
 
-export default function Outline({ row, region, photoSize, highlight }) {
-  const isHighlighted = highlight?.rowId === row.id;
-  const frame = {
-    left: region.x * photoSize.width,
-    top: region.y * photoSize.height,
-    width: region.width * photoSize.width,
-    height: region.height * photoSize.height,
-  };
-
+export default function Outline({ row, frame, isHighlighted, isDimmed }) {
   return (
     <View
       testID={isHighlighted ? 'highlighted-outline' : 'outline'}
@@ -24,7 +16,7 @@ export default function Outline({ row, region, photoSize, highlight }) {
         frame,
         { borderColor: row.color },
         row.isSelected ? styles.selected : styles.unselected,
-        highlight && !isHighlighted && styles.dimmed,
+        isDimmed && styles.dimmed,
         isHighlighted && [styles.highlighted, { backgroundColor: `${row.color}${HIGHLIGHT_FILL_ALPHA}` }],
       ]}
     >
@@ -36,14 +28,9 @@ export default function Outline({ row, region, photoSize, highlight }) {
 const styles = StyleSheet.create({
   outline: { position: 'absolute', borderWidth: 2, borderRadius: RADIUS.badge },
   selected: { boxShadow: OUTLINE_HALO },
-  unselected: { borderStyle: 'dashed' },
+  unselected: { borderStyle: 'dashed', opacity: 0.85 },
   dimmed: { opacity: 0.45 },
-  highlighted: { zIndex: 1, borderWidth: 3, borderStyle: 'solid' },
-  number: {
-    top: -2,
-    left: -2,
-    borderRadius: RADIUS.badge,
-    borderTopRightRadius: 0,
-    borderBottomLeftRadius: 0,
-  },
+  highlighted: { zIndex: 1, borderWidth: 3, borderStyle: 'solid', opacity: 1 },
+  // Centred on the corner, so that it hides little of a small object.
+  number: { top: -11, left: -11 },
 });

@@ -8,7 +8,7 @@ import { RADIUS } from '../../constants/Metrics';
 import { PHOTO_SCRIM_COLOR } from '../../constants/OutlineColors';
 import { strings } from '../../locales';
 import { listOutlines } from '../../utils/review/describeRows';
-import { clampPoint } from '../../utils/review/regions';
+import { clampPoint, getRegionFrame } from '../../utils/review/regions';
 import Outline from './Outline';
 
 const MARKER_SIZE = 36;
@@ -23,6 +23,9 @@ export default function OutlinedPhoto({
   onLongPress,
 }) {
   const pressedPointRef = useRef(null);
+  const outlines = listOutlines(rows, photoId);
+  const isHighlighted = (row) => row.id === highlight?.rowId;
+  const hasHighlightedOutline = outlines.some(({ row }) => isHighlighted(row));
 
   // A press by keyboard or screen reader has no location.
   function recordPoint({ nativeEvent: { locationX, locationY } }) {
@@ -42,11 +45,18 @@ export default function OutlinedPhoto({
       onPressIn={recordPoint}
       onPress={() => reportPoint(onPress)}
       onLongPress={() => reportPoint(onLongPress)}
+      style={size}
     >
-      <View style={[size, styles.content]}>
+      <View style={styles.content}>
         <StoredPhoto photoId={photoId} kind="photo" style={styles.photo} />
-        {listOutlines(rows, photoId).map(({ row, region }, index) => (
-          <Outline key={index} row={row} region={region} photoSize={size} highlight={highlight} />
+        {outlines.map(({ row, region }, index) => (
+          <Outline
+            key={index}
+            row={row}
+            frame={getRegionFrame(region, size)}
+            isHighlighted={isHighlighted(row)}
+            isDimmed={hasHighlightedOutline && !isHighlighted(row)}
+          />
         ))}
         {pendingPoints
           .filter((point) => point.photoId === photoId)
@@ -62,7 +72,7 @@ export default function OutlinedPhoto({
 
 const styles = StyleSheet.create({
   // A press location is relative to the touched view, which must therefore be the Pressable itself.
-  content: { pointerEvents: 'none' },
+  content: { flex: 1, pointerEvents: 'none' },
   photo: { flex: 1, borderRadius: RADIUS.control },
   marker: {
     position: 'absolute',

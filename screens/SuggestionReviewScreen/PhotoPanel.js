@@ -16,6 +16,7 @@ import ScanProgress from './ScanProgress';
 // The photo's largest height, as a fraction of the window's.
 const HEIGHT_RATIO = 0.32;
 const ENLARGED_HEIGHT_RATIO = 0.55;
+const MIN_HEIGHT_LIMIT = 220;
 
 function getHint({ rows, highlight, shownPhoto }, pendingPoints) {
   const { hints, scanAdvice } = strings.suggestions;
@@ -32,7 +33,10 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
   const { formatPhotoPosition, nextPhotoHint, shrinkPhoto, enlargePhoto } = strings.suggestions;
   const photoIndex = photos.indexOf(shownPhoto);
   const maxWidth = windowSize.width - 2 * GUTTER;
-  const maxHeight = windowSize.height * (isEnlarged ? ENLARGED_HEIGHT_RATIO : HEIGHT_RATIO);
+  const maxHeight = Math.max(
+    windowSize.height * (isEnlarged ? ENLARGED_HEIGHT_RATIO : HEIGHT_RATIO),
+    MIN_HEIGHT_LIMIT,
+  );
   const size = fitSize(shownPhoto, { width: maxWidth, height: maxHeight });
   const canToggleSize = isEnlarged || size.width < maxWidth - GUTTER;
 

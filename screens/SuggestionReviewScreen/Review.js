@@ -9,6 +9,7 @@ import ScrollTarget from '../../components/ScrollTarget';
 import StickyFooter from '../../components/StickyFooter';
 import { GUTTER } from '../../constants/Metrics';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { usePalette } from '../../hooks/usePalette';
 import { usePendingScan } from '../../hooks/usePendingScan';
 import { usePointNaming } from '../../hooks/usePointNaming';
 import { useReviewConfirmation } from '../../hooks/useReviewConfirmation';
@@ -16,21 +17,23 @@ import { useReviewEditor } from '../../hooks/useReviewEditor';
 import { strings } from '../../locales';
 import { getConfirmLabel } from '../../utils/review/getConfirmLabel';
 import PhotoPanel from './PhotoPanel';
+import SkeletonRows from './SkeletonRows';
 import SuggestionList from './SuggestionList';
 
 // The window height, in units of the font scale, from which the photo is pinned.
 const MIN_PINNED_LAYOUT_HEIGHT = 660;
 
 export default function Review({ review, boxItems, destination }) {
+  const palette = usePalette();
   const { height, fontScale } = useWindowDimensions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isScanning = usePendingScan(review);
   const editor = useReviewEditor(review, boxItems);
   const { pendingPoints, namePoint } = usePointNaming(editor);
   const { changes, errorsByRowId, confirmReview, isConfirming } = useReviewConfirmation(editor, destination);
+  const isPhotoPinned = height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
   const [isPhotoEnlarged, setIsPhotoEnlarged] = useState(false);
 
-  const isPhotoPinned = height / fontScale >= MIN_PINNED_LAYOUT_HEIGHT;
   const isFirstScan = isScanning && editor.rows.length === 0;
   const confirmLabel = isFirstScan ? null : getConfirmLabel(changes);
   const hasItemChanges = changes.addedItems.length + changes.updatedItems.length > 0;
@@ -48,11 +51,21 @@ export default function Review({ review, boxItems, destination }) {
   return (
     <>
       {isPhotoPinned && (
-        <View style={[styles.pinnedPhoto, isKeyboardVisible && styles.hidden]}>{photoPanel}</View>
+        <View
+          style={[
+            styles.pinnedPhoto,
+            { borderBottomColor: palette.border },
+            isKeyboardVisible && styles.hidden,
+          ]}
+        >
+          {photoPanel}
+        </View>
       )}
-      <AutoScrollView contentContainerStyle={styles.content}>
+      <AutoScrollView contentStyle={styles.content}>
         {!isPhotoPinned && <ScrollTarget revealRequest={isScanning}>{photoPanel}</ScrollTarget>}
-        {!isFirstScan && (
+        {isFirstScan ? (
+          <SkeletonRows />
+        ) : (
           <SuggestionList editor={editor} destination={destination} errorsByRowId={errorsByRowId} />
         )}
       </AutoScrollView>
@@ -70,7 +83,7 @@ export default function Review({ review, boxItems, destination }) {
 }
 
 const styles = StyleSheet.create({
-  pinnedPhoto: { paddingHorizontal: GUTTER },
+  pinnedPhoto: { paddingHorizontal: GUTTER, borderBottomWidth: StyleSheet.hairlineWidth },
   hidden: { display: 'none' },
   content: { paddingTop: 0, gap: 0 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import PhotoSourceButtons from '../../components/PhotoSourceButtons';
+import ScrollTarget from '../../components/ScrollTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../locales';
 import KeepPhotoOption from './KeepPhotoOption';
@@ -19,8 +20,16 @@ export default function SuggestionList({ editor, destination, errorsByRowId }) {
   const foundHeading = foundCount > 0 ? formatFoundHeading(foundCount) : null;
   useAnnouncement(foundHeading);
 
+  // A further photo is added at the end of the list, so its first row is scrolled into view.
+  const addedPhotoId = photos.length > 1 ? photos.at(-1).id : null;
+  const firstAddedRow = rows.find((row) => addedPhotoId in row.countsByPhotoId);
+
   function renderRow(row) {
-    return <SuggestionRow key={row.id} row={row} editor={editor} error={errorsByRowId[row.id]} />;
+    return (
+      <ScrollTarget key={row.id} revealRequest={row === firstAddedRow && addedPhotoId}>
+        <SuggestionRow row={row} editor={editor} error={errorsByRowId[row.id]} />
+      </ScrollTarget>
+    );
   }
 
   return (
@@ -70,6 +79,6 @@ export default function SuggestionList({ editor, destination, errorsByRowId }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingTop: 4, gap: 8 },
+  list: { paddingTop: 10, gap: 8 },
   groupStart: { marginTop: 8 },
 });

@@ -3,6 +3,11 @@ import { OUTLINE_COLORS } from '../../constants/OutlineColors.js';
 import { getItemNameKey } from '../itemNames.js';
 import { containsPoint, getArea } from './regions.js';
 
+// As a fraction of the photo. It includes the number on an outline's corner.
+const TOUCH_TOLERANCE = 0.03;
+// A larger unsure outline would intercept the taps on every missed object inside it.
+const MAX_UNSURE_TARGET_AREA = 0.5;
+
 /**
  * Returns the rows of `review`, likely ones first. Each gains `color`, `existingItem` (the one of `boxItems`
  * with the same name, if any) and, if it has an outline, `number`.
@@ -37,5 +42,7 @@ export function listOutlines(rows, photoId) {
 
 /** Returns the row of the smallest outline that contains `point`, if there is one. */
 export function findRowAtPoint(rows, photoId, point) {
-  return listOutlines(rows, photoId).findLast(({ region }) => containsPoint(region, point))?.row;
+  return listOutlines(rows, photoId)
+    .filter(({ row, region }) => row.isLikely || getArea(region) <= MAX_UNSURE_TARGET_AREA)
+    .findLast(({ region }) => containsPoint(region, point, TOUCH_TOLERANCE))?.row;
 }

@@ -2,11 +2,11 @@
 // A photo's `status` is 'pending', 'scanned' or 'failed'. A row's id becomes the id of its item.
 import { getItemNameKey } from '../itemNames.js';
 import { clampQuantity, sumQuantities } from '../quantities.js';
-import { getIntersectionOverUnion } from './regions.js';
+import { getContainment, getIntersectionOverUnion } from './regions.js';
 
-// Two regions show one object above these overlaps. Equal names need less evidence.
+// Two regions show one object if they nearly coincide, or if they have one name and one lies in the other.
 const SAME_OBJECT_OVERLAP = 0.6;
-const SAME_NAME_OVERLAP = 0.25;
+const SAME_NAME_CONTAINMENT = 0.7;
 
 export function createReview(boxId) {
   return { boxId, photos: [], rows: [] };
@@ -108,13 +108,13 @@ export function findRowForSameObject(rows, photoId, suggestion) {
   if (!suggestedRegion) return undefined;
 
   const sameNameRow = findRowByName(rows, suggestion.name);
-  return rows.find((row) => {
-    const minimumOverlap = row === sameNameRow ? SAME_NAME_OVERLAP : SAME_OBJECT_OVERLAP;
-    return row.regions.some(
-      (region) =>
-        region.photoId === photoId && getIntersectionOverUnion(region, suggestedRegion) > minimumOverlap,
-    );
-  });
+  const isSameObject = (row, region) =>
+    row === sameNameRow
+      ? getContainment(region, suggestedRegion) > SAME_NAME_CONTAINMENT
+      : getIntersectionOverUnion(region, suggestedRegion) > SAME_OBJECT_OVERLAP;
+  return rows.find((row) =>
+    row.regions.some((region) => region.photoId === photoId && isSameObject(row, region)),
+  );
 }
 
 /** Returns the id of the row that `mergePointResult` adds or extends. */

@@ -1,0 +1,153 @@
+// Creating and editing a box through its form.
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import { selectBoxById, selectPendingChangeCount } from '../../store';
+import { queueImages } from '../mocks/expo-image-picker';
+import { renderApp, setUpBackend } from '../support/renderApp';
+import {
+  addFormItem,
+  createBlankImage,
+  openBox,
+  pressButton,
+  waitForPathname,
+  waitForServerBox,
+} from '../support/scanSteps';
+
+const backend = setUpBackend();
+
+const openEditForm = (boxFields) => openBox(backend, { pathSuffix: '/edit', ...boxFields });
+
+async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+async function createTermInForm(kind, name) {
+  await pressButton(`New ${kind}`);
+  fireEvent.changeText(within(screen.getByTestId('modal')).getByLabelText('Name'), name);
+  await pressButton('Add');
+  await screen.findByRole('checkbox', { name, checked: true });
+}
+
+test('acceptance check 1: a new account is empty, and its first box appears with number 1', async () => {
+  const account = await backend.createAccount();
+  await renderApp({ backend, account });
+  await screen.findByText('No boxes yet – add your first box');
+
+  await pressButton('Add box');
+  await typeText('Name', 'Winter clothes');
+  await pressButton('Save');
+  await screen.findByTestId('box-detail');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: /^Winter clothes, box 1\b/ })).toBeOnTheScreen();
+  await waitForServerBox(account, { name: 'Winter clothes', number: 1 });
+});
+
+test('a new box is saved with every field, including terms created in the form', async () => {
+  const account = await backend.createAccount();
+  await renderApp({ backend, account, initialUrl: '/box/new' });
+
+  await typeText('Name', '  Camping ');
+  await addFormItem('Tent peg');
+  await typeText('Quantity of Tent peg', '12');
+  await typeText('Note for Tent peg', 'Two are bent');
+  await createTermInForm('location', 'Garage');
+  await createTermInForm('category', 'Outdoors');
+  await createTermInForm('tag', 'Summer');
+  await typeText('Notes', 'Top shelf');
+  await pressButton('Save');
+
+  await waitForServerBox(account, {
+    name: 'Camping',
+    notes: 'Top shelf',
+    locationId: expect.any(String),
+    categoryId: expect.any(String),
+    tagIds: [expect.any(String)],
+    items: [{ name: 'Tent peg', quantity: 12, note: 'Two are bent', source: 'manual' }],
+  });
+});
+
+test('a new box starts with the last location used', async () => {
+  const account = await backend.createAccount();
+  const atticId = await account.createTerm('locations', { name: 'Attic' });
+  const garageId = await account.createTerm('locations', { name: 'Garage' });
+  await account.createBox({ locationId: atticId });
+  await account.createBox({ locationId: garageId });
+  await renderApp({ backend, account, initialUrl: '/box/new' });
+
+  await typeText('Name', 'Tools');
+  await pressButton('Save');
+
+  await waitForServerBox(account, { name: 'Tools', locationId: garageId });
+});
+
+test('saved items can be changed and removed', async () => {
+  const { account } = await openEditForm({ items: [{ name: 'Mug', quantity: 6 }, { name: 'Kettle' }] });
+
+  await pressButton('One fewer Mug');
+  await pressButton('Remove Kettle');
+  await pressButton('Save');
+
+  await waitForServerBox(account, { items: [{ name: 'Mug', quantity: 5 }] });
+});
+
+test('the return key in the last item starts the next one', async () => {
+  await openEditForm({ items: [{ name: 'Mug' }] });
+
+  fireEvent(await screen.findByLabelText('Item name'), 'submitEditing');
+
+  expect(screen.getAllByLabelText('Item name')[1].props).toMatchObject({ value: '', autoFocus: true });
+});
+
+test('several library photos can be added, and a removed one is not saved', async () => {
+  const { box, store } = await openEditForm();
+  queueImages(
+    { buffer: await createBlankImage(100, 100).jpeg().toBuffer() },
+    { buffer: await createBlankImage(200, 100).jpeg().toBuffer() },
+  );
+
+  await pressButton('Choose photos from library');
+  await screen.findByLabelText('Remove photo 2');
+  await pressButton('Remove photo 1');
+  await pressButton('Save');
+
+  await waitForPathname(`/box/${box.id}`);
+  expect(selectBoxById(store.getState(), box.id).photos).toMatchObject([{ width: 200 }]);
+});
+
+test.each([
+  ['Name', '   ', 'Enter a name.'],
+  ['Item name', 'W'.repeat(81), 'Use at most 80 characters.'],
+  ['Quantity of Mug', '2.5', 'Enter a whole number from 1 to 9999.'],
+  ['Notes', 'W'.repeat(2001), 'Use at most 2000 characters.'],
+])('an invalid "%s" shows its error and saves nothing', async (label, text, message) => {
+  const { store } = await openEditForm({ items: [{ name: 'Mug' }] });
+
+  await typeText(label, text);
+  await pressButton('Save');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(selectPendingChangeCount(store.getState())).toBe(0);
+});
+
+test('a save does not overwrite a field that another device changed meanwhile', async () => {
+  const { account, box } = await openEditForm({ notes: 'Original' });
+  await typeText('Name', 'Pantry');
+  await account.request('PATCH', `/boxes/${box.id}`, { notes: 'From the other device' });
+
+  await pressButton('Save');
+
+  await waitForServerBox(account, { name: 'Pantry', notes: 'From the other device' });
+});
+
+test('a changed reminder is saved with the form', async () => {
+  const account = await backend.createAccount({ isPro: true });
+  const box = await account.createBox();
+  await account.request('PUT', `/boxes/${box.id}/reminder`, { dueDate: '2099-05-01', note: 'Air the tent' });
+  await renderApp({ backend, account, initialUrl: `/box/${box.id}/edit` });
+
+  fireEvent.changeText(await screen.findByDisplayValue('Air the tent'), 'Sell the tent');
+  await pressButton('Save');
+
+  await waitForServerBox(account, { reminder: { dueDate: '2099-05-01', note: 'Sell the tent' } });
+});

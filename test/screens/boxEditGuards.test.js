@@ -1,0 +1,96 @@
+// Leaving the box form, and the boxes for which it does not open.
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { DeviceEventEmitter, Platform } from 'react-native';
+
+import { runSyncCycle, selectBoxById, selectDrafts } from '../../store';
+import { renderApp, setUpBackend } from '../support/renderApp';
+import { openBox, pickPhoto, pressButton, SCAN_LABEL, waitForPathname } from '../support/scanSteps';
+
+const backend = setUpBackend();
+
+async function openChangedForm() {
+  const context = await openBox(backend);
+  act(() => router.push(`/box/${context.box.id}/edit`));
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Pantry');
+  return context;
+}
+
+async function openSharedBoxForm(role) {
+  const owner = await backend.createAccount();
+  const account = await backend.createAccount();
+  const box = await owner.createBox();
+  await owner.shareBox(box.id, account.email, role);
+  const { store } = await renderApp({ backend, account, initialUrl: `/box/${box.id}/edit` });
+  return { owner, box, store };
+}
+
+// On iOS, a screen with `preventNativeDismiss` cancels the swipe and reports that it did.
+function performSystemBack() {
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    return;
+  }
+  const [guardedScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+  fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+}
+
+test("the system's back gesture asks first, and Keep editing keeps the text", async () => {
+  await openChangedForm();
+
+  performSystemBack();
+  await pressButton('Keep editing');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Pantry');
+});
+
+test('Discard leaves the box unchanged and deletes the draft', async () => {
+  const { box, store } = await openChangedForm();
+
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  await waitForPathname(`/box/${box.id}`);
+  expect(selectBoxById(store.getState(), box.id).name).toBe('Kitchen');
+  expect(selectDrafts(store.getState())).toEqual({});
+});
+
+test('a reverted change does not ask', async () => {
+  const { box, store } = await openChangedForm();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
+
+  await pressButton('Back');
+
+  await waitForPathname(`/box/${box.id}`);
+  expect(selectDrafts(store.getState())).toEqual({});
+});
+
+test('leaving a new box with an unfinished review asks first', async () => {
+  await renderApp({ backend, account: await backend.createAccount() });
+  act(() => router.push('/box/new'));
+  await pickPhoto(SCAN_LABEL);
+  await screen.findByText('Type an item');
+  await pressButton('Back');
+  await waitForPathname('/box/new');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test('a viewer gets an explanation instead of the form', async () => {
+  await openSharedBoxForm('viewer');
+
+  expect(await screen.findByText('You can only view this box')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
+test('the form gives way to an explanation when the box becomes inaccessible', async () => {
+  const { owner, box, store } = await openSharedBoxForm('editor');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Pantry');
+
+  await owner.request('POST', `/boxes/${box.id}/trash`);
+  await act(() => store.dispatch(runSyncCycle()));
+
+  expect(screen.getByText("This box isn't available")).toBeOnTheScreen();
+});

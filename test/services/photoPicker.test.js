@@ -1,0 +1,44 @@
+// The conversion of picked images to upright JPEG files of a limited size.
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+import sharp from 'sharp';
+
+import { pickLibraryImages } from '../../services/photoPicker';
+import { queueImages } from '../mocks/expo-image-picker';
+import { createBlankImage } from '../support/scanSteps';
+
+async function convertImage(asset) {
+  queueImages(asset);
+  const [image] = await pickLibraryImages({ allowsMultipleSelection: false });
+  return sharp(readFileSync(fileURLToPath(image.uri))).metadata();
+}
+
+test('a HEIF photo becomes a JPEG', async () => {
+  const buffer = await createBlankImage(64, 48).heif({ compression: 'av1' }).toBuffer();
+
+  expect(await convertImage({ buffer, fileName: 'IMG_0001.HEIC' })).toMatchObject({ format: 'jpeg' });
+});
+
+test.each([
+  [12000, 9000, 1568, 1176],
+  [1000, 4000, 392, 1568],
+  [800, 600, 800, 600],
+])('%i × %i becomes %i × %i', async (sourceWidth, sourceHeight, width, height) => {
+  const buffer = await createBlankImage(sourceWidth, sourceHeight).jpeg({ optimiseCoding: false }).toBuffer();
+
+  expect(await convertImage({ buffer })).toMatchObject({ width, height });
+});
+
+test.each([1, 2, 3, 4, 5, 6, 7, 8])(
+  'EXIF orientation %i is applied, although the picker reports the unrotated size',
+  async (orientation) => {
+    const buffer = await createBlankImage(4032, 3024).withMetadata({ orientation }).jpeg().toBuffer();
+    const expectedSize = orientation >= 5 ? { width: 1176, height: 1568 } : { width: 1568, height: 1176 };
+
+    const metadata = await convertImage({ buffer, width: 4032, height: 3024 });
+
+    expect(metadata).toMatchObject(expectedSize);
+    expect(metadata.exif).toBeUndefined();
+  },
+);

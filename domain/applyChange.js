@@ -81,7 +81,8 @@ export function applyBoxChange(box, change, user) {
   if (isBoxCreation(change)) return box ?? createBox(change, user);
   if (!box || (change.entity === 'box' && change.op === 'delete')) return undefined;
   if (change.entity === 'favorite') return { ...box, isFavorite: change.op === 'create' };
-  return { ...box, ...getChangedFields(box, change), updatedAt: Math.max(box.updatedAt, change.createdAt) };
+  const updatedAt = isRejected(change) ? box.updatedAt : Math.max(box.updatedAt, change.createdAt);
+  return { ...box, ...getChangedFields(box, change), updatedAt };
 }
 
 /** Returns `term` after `change`, made by `user`, by the same rules as `applyBoxChange`. */

@@ -1,5 +1,5 @@
 // What screens show: the queue replayed over the server copy.
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { applyBoxChange, applyTermChange, isBoxCreation } from '../domain/applyChange.js';
 import { selectChanges } from './slices/queueSlice.js';
@@ -28,6 +28,7 @@ export const selectAuthor = createSelector(
     (state) => selectUser(state)?.isPro,
   ],
   (id, email, isPro) => ({ id, email, isPro }),
+  { memoize: lruMemoize },
 );
 
 export function replayBoxChanges(serverBoxesById, changes, author) {

@@ -132,6 +132,16 @@ test("a proxy's 413 marks the photo as failed", async () => {
   assert.equal(device.select(selectBoxById, boxId).photos[0].uploadState, 'failed');
 });
 
+test('a rejected upload does not count as an update of its box', async () => {
+  const { account, device } = await createUserWithDevice();
+  const boxId = await addBox(device, 'Tools', { addedPhotos: [await importPhoto(device)] });
+  await backend.setFaults([{ mode: 'status', status: 413, pathPrefix: '/photos' }]);
+
+  await device.runSync();
+
+  assert.equal(device.select(selectBoxById, boxId).updatedAt, (await account.getBox(boxId)).updatedAt);
+});
+
 test('an upload whose file is missing is rejected', async () => {
   const { account, device } = await createUserWithDevice();
   await addBox(device, 'Tools', { addedPhotos: [await importPhoto(device)] });

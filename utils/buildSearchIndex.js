@@ -13,7 +13,11 @@ const getItemTexts = weakMapMemoize((items) =>
 const getBoxTexts = weakMapMemoize((box, termsById) => {
   const { category, location, tags } = getBoxTerms(box, termsById);
   const fields = [box.name, box.notes, category?.name, location?.name, ...tags.map((tag) => tag.name)];
-  return { boxText: foldSearchText(fields.filter(Boolean).join(' ')), itemTexts: getItemTexts(box.items) };
+  return {
+    nameText: foldSearchText(box.name),
+    boxText: foldSearchText(fields.filter(Boolean).join(' ')),
+    itemTexts: getItemTexts(box.items),
+  };
 });
 
 /** Returns the index that `searchInventory` takes. `itemTexts` is parallel to the box's `items`. */

@@ -2,6 +2,13 @@
 import { findMatchingBoxes } from './filterBoxes.js';
 import { matchesAllTokens, matchesToken } from './searchQuery.js';
 
+// A box that matches by number or name ranks before one that matches through its notes or terms.
+function searchBoxes({ boxes, textsByBox }, query) {
+  const matches = findMatchingBoxes(boxes, query, (box) => textsByBox.get(box).boxText);
+  const nameMatches = findMatchingBoxes(matches, query, (box) => textsByBox.get(box).nameText);
+  return [...new Set([...nameMatches, ...matches])];
+}
+
 // `getTokens(boxText)` returns the tokens that an item of that box must match. An item with a word that starts
 // with the first token ranks first, so "pan" lists "Frying pan" before "Japanese bowl".
 function findMatchingItems({ boxes, textsByBox }, getTokens) {
@@ -37,7 +44,7 @@ function searchItems(index, tokens) {
 export function searchInventory(index, query) {
   if (query.tokens.length === 0) return { boxes: [], items: [], locations: [] };
   return {
-    boxes: findMatchingBoxes(index.boxes, query, (box) => index.textsByBox.get(box).boxText),
+    boxes: searchBoxes(index, query),
     items: searchItems(index, query.tokens),
     locations: index.locations.filter(({ text }) => matchesAllTokens(text, query.tokens)),
   };

@@ -14,12 +14,12 @@ import Touchable from '../Touchable';
 function formatAccessibleName(box, location, tags) {
   const parts = [
     box.name,
-    strings.boxList.formatSpokenNumber(box.number),
+    strings.common.formatBoxNumber(box.number),
     location?.name,
     strings.common.formatItemCount(box.items.length),
+    isBoxShared(box) && strings.boxList.shared,
     ...tags.map((tag) => tag.name),
     box.isFavorite && strings.boxList.favorite,
-    isBoxShared(box) && strings.boxList.shared,
   ];
   return parts.filter(Boolean).join(', ');
 }

@@ -23,7 +23,6 @@ export default {
   refreshFailed: { title: "Couldn't refresh", message: 'Showing what is saved on this phone.' },
   shared: 'Shared',
   favorite: 'Favorite',
-  formatSpokenNumber: (number) => `box ${number}`,
   formatHiddenTagCount: (count) => `+${count}`,
   actions: { edit: 'Edit', favorite: 'Favorite', unfavorite: 'Remove favorite', trash: 'Trash' },
   trashed: 'Moved to Trash',

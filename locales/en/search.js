@@ -3,8 +3,7 @@ export default {
   placeholder: 'Search all your boxes',
   prompt: {
     title: 'Which box is it in?',
-    message:
-      'Type an item, a box name or number, a note, a location, a category or a tag. It works offline too.',
+    message: 'Search items, boxes, notes, locations, categories and tags, even with no connection.',
   },
   noResults: { title: 'Nothing found', message: 'Check the spelling or try fewer words.' },
   groups: { boxes: 'Boxes', items: 'Items', locations: 'Locations' },

@@ -114,7 +114,7 @@ describe('the long-press menu', () => {
     await owner.request('PUT', `/boxes/${box.id}/favorite`);
     await renderAs('owner');
     fireEvent.press(openMenu().getByText('Remove favorite'));
-    await waitFor(() => expect(getBoxCard('Tools')).toHaveAccessibleName('Tools, box 1, 0 items'));
+    await waitFor(() => expect(getBoxCard('Tools')).toHaveAccessibleName('Tools, #1, 0 items'));
   });
 });
 

@@ -44,7 +44,7 @@ test('a renamed location shows on its box', async () => {
   pressButton('Save');
   await screen.findByLabelText('Edit Loft');
   pressButton('Back');
-  expect(await screen.findByLabelText('Books, box 1, Loft, 0 items')).toBeVisible();
+  expect(await screen.findByLabelText('Books, #1, Loft, 0 items')).toBeVisible();
 });
 
 test.each([

@@ -2,7 +2,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 export function getBoxCard(boxName) {
-  return screen.getByLabelText(new RegExp(`^${boxName}, box`));
+  return screen.getByLabelText(new RegExp(`^${boxName}, #`));
 }
 
 /** Returns the names of the visible cards, from top to bottom. */

@@ -51,6 +51,11 @@ test('finds a location with its box count', () => {
   assert.deepEqual(results, [['Attic', 2]]);
 });
 
+test('ranks a box that matches by name before one that matches by category', () => {
+  const boxes = buildBoxes({ name: 'Wreaths', categoryId: 'holiday' }, { name: 'Holiday cards' });
+  assert.deepEqual(getNames(runSearch(boxes, 'holiday').boxes), ['Holiday cards', 'Wreaths']);
+});
+
 test('ranks the start of a word before the middle of one', () => {
   const boxes = buildBoxes({ items: ['Japanese bowl', 'Frying pan'] });
   assert.deepEqual(getNames(findItems(boxes, 'pan')), ['Frying pan', 'Japanese bowl']);

@@ -1,20 +1,18 @@
-// The Scan tab's code selector, with the lock and the candidate that it reports. It outlives the camera view.
+// The state that the Scan tab draws from its code selector: the locked code and the candidate in view.
 import { useNavigation } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectBoxById } from '../store';
-import { createCodeSelector } from '../utils/createCodeSelector';
 
 const LOCK_DURATION_MS = 700;
 
 /** Calls `onCode` once for each selected code. `candidateBox` is an active box in view that did not open. */
-export function useLabelReader(onCode) {
+export function useLabelReader(selector, onCode) {
   const navigation = useNavigation();
-  const [selector] = useState(createCodeSelector);
   const [lockedCode, setLockedCode] = useState(null);
   const [candidateBoxId, setCandidateBoxId] = useState(null);
-  const [isLabelOutsideFrame, setIsLabelOutsideFrame] = useState(false);
+  const [candidateZone, setCandidateZone] = useState(null);
   const box = useSelector((state) => selectBoxById(state, candidateBoxId));
 
   // A press on the Scan tab is a request to scan, unlike a return from Box detail.
@@ -34,13 +32,14 @@ export function useLabelReader(onCode) {
   // Runs for every camera frame, so it stores primitives: an unchanged value causes no render.
   function handleCandidateChange(code) {
     setCandidateBoxId(code?.boxId ?? null);
-    setIsLabelOutsideFrame(Boolean(code?.boxId) && code.zone === 'outside');
+    setCandidateZone(code?.zone ?? null);
   }
 
   return {
     cameraProps: { selector, onSelect: handleSelect, onCandidateChange: handleCandidateChange },
     lockedCode,
-    isLabelOutsideFrame,
+    isCodeInView: candidateZone !== null,
+    isLabelOutsideFrame: candidateBoxId !== null && candidateZone === 'outside',
     candidateBox: box?.status === 'active' && !lockedCode ? box : null,
   };
 }

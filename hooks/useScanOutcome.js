@@ -12,8 +12,11 @@ import { resolveBoxStatus } from '../store/labelThunks';
 import { findBestCode } from '../utils/codeGeometry';
 import { useAsyncAction } from './useAsyncAction';
 
-/** `outcome` is null or `{ status, boxId? }`, with a `status` that describeScanOutcome accepts. */
-export function useScanOutcome() {
+/**
+ * Calls `onOpen(boxId)` for each box that it opens. `outcome` is null or `{ status, boxId? }`, with a `status` that
+ * describeScanOutcome accepts.
+ */
+export function useScanOutcome(onOpen) {
   const store = useStore();
   const [outcome, setOutcome] = useState(null);
   // Identifies the lookup in progress. Clearing it discards that lookup's result.
@@ -43,6 +46,7 @@ export function useScanOutcome() {
       return;
     }
 
+    onOpen(boxId);
     playSuccessHaptic();
     router.navigate(`/box/${boxId}`);
     const box = selectBoxById(store.getState(), boxId);

@@ -44,6 +44,11 @@ export function createCodeSelector() {
     options?.onCandidateChange(null);
   }
 
+  function markLabelSelected(boxId) {
+    selectedKeys.clear();
+    selectedKeys.add(boxId);
+  }
+
   function restartIdleTimer() {
     clearTimeout(idleTimer);
     idleTimer = setTimeout(clearSelection, IDLE_TIMEOUT_MS);
@@ -65,8 +70,8 @@ export function createCodeSelector() {
     options.onCandidateChange(isSelectable ? null : code);
     if (!isSelectable) return;
     // A foreign code keeps the selection, so a label that is missing from one batch does not open twice.
-    if (code.boxId) selectedKeys.clear();
-    selectedKeys.add(code.key);
+    if (code.boxId) markLabelSelected(code.boxId);
+    else selectedKeys.add(code.key);
     options.onSelect(code);
   }
 
@@ -111,5 +116,6 @@ export function createCodeSelector() {
     },
 
     clearSelection,
+    markLabelSelected,
   };
 }

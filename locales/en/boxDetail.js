@@ -1,6 +1,7 @@
 // Strings of the Box detail screen and the photo viewer.
 export default {
   title: 'Box',
+  formatTitle: (number) => `Box ${number}`,
   noLocation: 'No location',
   formatSharedBy: (email) => `Shared by ${email}`,
   roles: { editor: 'Can edit', viewer: 'View only' },

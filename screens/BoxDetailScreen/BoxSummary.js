@@ -10,6 +10,8 @@ import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 import { selectTermById } from '../../store';
 
+const LONG_NAME_LENGTH = 30;
+
 export default function BoxSummary({ box }) {
   const palette = usePalette();
   const location = useSelector((state) => selectTermById(state, box.locationId));
@@ -23,7 +25,11 @@ export default function BoxSummary({ box }) {
           </AppText>
         </View>
         <View style={styles.text}>
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+          <AppText
+            role="heading"
+            variant={box.name.length > LONG_NAME_LENGTH ? 'title' : 'heading'}
+            maxFontSizeMultiplier={1.5}
+          >
             {box.name}
           </AppText>
           <View style={styles.location}>
@@ -57,6 +63,6 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, paddingTop: 2, gap: 2 },
   location: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  locationName: { flex: 1 },
+  locationName: { flex: 1, minWidth: 0 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 });

@@ -37,6 +37,6 @@ export default function BoxTerms({ box }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 16 },
-  category: { flex: 1, textAlign: 'right' },
+  category: { flex: 1, minWidth: 0, textAlign: 'right' },
   tags: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 6 },
 });

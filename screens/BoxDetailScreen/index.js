@@ -20,7 +20,7 @@ export default function BoxDetailScreen() {
 
   return (
     <ScreenContainer>
-      <ScreenHeader title={strings.boxDetail.title}>
+      <ScreenHeader title={box ? strings.boxDetail.formatTitle(box.number) : strings.boxDetail.title}>
         {box?.status === 'active' && <HeaderActions box={box} />}
       </ScreenHeader>
       {box?.status === 'active' && <BoxContents key={id} box={box} />}

@@ -16,31 +16,27 @@ import { strings } from '../../locales';
 import { selectBoxById } from '../../store';
 import { describeScanOutcome } from '../../utils/describeScanOutcome';
 
-export default function OutcomeCard({ outcome, onAction, onDismiss }) {
+export default function OutcomeCard({ outcome, isCodeInView, onAction, onDismiss }) {
   const palette = usePalette();
   const box = useSelector((state) => selectBoxById(state, outcome.boxId));
-  const { title, message, tone, icon, actionLabel, isTransient } = describeScanOutcome(outcome.status, box);
+  const { title, message, tone, icon, actionLabel } = describeScanOutcome(outcome.status, box);
+  const isPending = outcome.status === 'pending';
+  const shouldExpire = !isCodeInView && !isPending && !actionLabel;
 
   useAnnouncement(message ? `${title}. ${message}` : title);
 
   useEffect(() => {
-    if (!isTransient) return undefined;
+    if (!shouldExpire) return undefined;
     const timer = setTimeout(onDismiss, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [outcome, isTransient, onDismiss]);
+  }, [outcome, shouldExpire, onDismiss]);
 
   return (
     <View role="alert" style={[styles.card, { backgroundColor: palette.card }]}>
       <ListRow
         title={title}
         subtitle={message}
-        leading={
-          outcome.status === 'pending' ? (
-            <Spinner style={styles.spinner} />
-          ) : (
-            <IconTile tone={tone} icon={icon} />
-          )
-        }
+        leading={isPending ? <Spinner style={styles.spinner} /> : <IconTile tone={tone} icon={icon} />}
         trailing={
           <IconButton
             icon="close"

@@ -23,7 +23,7 @@ export default function Viewfinder({ side, hint, lockedCode }) {
         <LockedFrame key={lockedCode.key} side={side} code={lockedCode} />
       ) : (
         <View testID="scan-frame" style={[styles.frame, { width: side, height: side }]}>
-          <Corners color={CAMERA_COLORS.highlight} />
+          <Corners />
           <View style={styles.centerDot} />
         </View>
       )}
@@ -47,20 +47,16 @@ function LockedFrame({ side, code }) {
 
   return (
     <Animated.View testID="scan-lock" style={[styles.lockedFrame, { width: side, height: side, transform }]}>
-      <Corners color={CAMERA_COLORS.lock} />
+      <Corners style={styles.lockedCorner} />
     </Animated.View>
   );
 }
 
-function Corners({ color }) {
+function Corners({ style }) {
   return ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'].map((position, index) => (
     <View
       key={position}
-      style={[
-        styles.corner,
-        styles[position],
-        { borderColor: color, transform: [{ rotate: `${index * 90}deg` }] },
-      ]}
+      style={[styles.corner, styles[position], style, { transform: [{ rotate: `${index * 90}deg` }] }]}
     />
   ));
 }
@@ -92,7 +88,9 @@ const styles = StyleSheet.create({
     borderTopWidth: 4,
     borderLeftWidth: 4,
     borderTopLeftRadius: RADIUS.section,
+    borderColor: CAMERA_COLORS.highlight,
   },
+  lockedCorner: { borderTopWidth: 8, borderLeftWidth: 8, borderColor: CAMERA_COLORS.lock },
   topLeft: { top: 0, left: 0 },
   topRight: { top: 0, right: 0 },
   bottomRight: { bottom: 0, right: 0 },

@@ -15,6 +15,7 @@ import { useLabelReader } from '../../hooks/useLabelReader';
 import { useScanOutcome } from '../../hooks/useScanOutcome';
 import { strings } from '../../locales';
 import { getFrameSide } from '../../utils/codeGeometry';
+import { createCodeSelector } from '../../utils/createCodeSelector';
 import BoxNumberDialog from './BoxNumberDialog';
 import CameraControl from './CameraControl';
 import CameraPrompt from './CameraPrompt';
@@ -31,6 +32,8 @@ export default function LabelScanScreen() {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isVisible = useIsForeground() && isFocused;
+  // These outlive the camera view, which unmounts behind Box detail.
+  const [selector] = useState(createCodeSelector);
   const [viewSize, setViewSize] = useState(() => Dimensions.get('window'));
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
@@ -39,8 +42,11 @@ export default function LabelScanScreen() {
   const { permission, requestPermission } = useCameraAccess(isVisible);
   const { zoom, isZoomed, pinchGesture, toggleZoom } = useCameraZoom();
   const { outcome, clearOutcome, runOutcomeAction, openBox, openCode, pickPhoto, isPickingPhoto } =
-    useScanOutcome();
-  const { cameraProps, lockedCode, isLabelOutsideFrame, candidateBox } = useLabelReader(openCode);
+    useScanOutcome(selector.markLabelSelected);
+  const { cameraProps, lockedCode, isCodeInView, isLabelOutsideFrame, candidateBox } = useLabelReader(
+    selector,
+    openCode,
+  );
   const isCameraAvailable = permission?.granted && !hasCameraFailed;
 
   function showNumberDialog() {
@@ -91,7 +97,12 @@ export default function LabelScanScreen() {
           <>
             {candidateBox && <CandidateButton box={candidateBox} onPress={() => openBox(candidateBox.id)} />}
             {outcome && (
-              <OutcomeCard outcome={outcome} onAction={runOutcomeAction} onDismiss={clearOutcome} />
+              <OutcomeCard
+                outcome={outcome}
+                isCodeInView={isCodeInView}
+                onAction={runOutcomeAction}
+                onDismiss={clearOutcome}
+              />
             )}
           </>
         }

@@ -22,6 +22,7 @@ export default function PhotoPager({ photos, index, onIndexChange }) {
       <FlatList
         ref={listRef}
         testID="photo-pager"
+        tabIndex={0}
         horizontal
         pagingEnabled
         showsHorizontalScrollIndicator={false}

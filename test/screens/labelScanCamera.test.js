@@ -133,6 +133,16 @@ describe('one label opens once', () => {
     await expectBoxDetail(toolsBox);
   });
 
+  test('a label that was opened by a press does not open again on return', async () => {
+    const { toolsBox } = await renderScanTab(backend);
+    await emitCode(toolsBox.qrPayload, EDGE_BOUNDS);
+    fireEvent.press(await screen.findByRole('button', { name: 'Open #2 Tools' }));
+    await expectBoxDetail(toolsBox);
+    await goBackToScanTab();
+    await emitFrames([{ data: toolsBox.qrPayload }], 10);
+    expect(getPathname()).toBe('/scan');
+  });
+
   test('the next label opens on its first event', async () => {
     const { clothesBox, toolsBox } = await renderScanTab(backend);
     await scanAndGoBack(toolsBox);

@@ -5,6 +5,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { notificationAsync } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 
+import { TOAST_DURATION_MS } from '../../constants/Motion';
 import { formatQrPayload } from '../../domain/qrPayload';
 import { runSyncCycle, saveBox, selectBoxById, trashBox } from '../../store';
 import { emitCode } from '../mocks/expo-camera';
@@ -42,10 +43,43 @@ test('acceptance check 3: a web QR code shows "Not a box label"', async () => {
   expect(getPathname()).toBe('/scan');
 });
 
-test('a hit locks the frame, plays a haptic and is announced', async () => {
+describe('with fake timers', () => {
+  const advanceTime = (durationMs) => act(async () => jest.advanceTimersByTime(durationMs));
+  let clothesBox;
+
+  beforeEach(async () => {
+    ({ clothesBox } = await renderScanTab(backend));
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  });
+
+  afterEach(() => jest.useRealTimers());
+
+  test('a hit locks the frame', async () => {
+    await emitCode(clothesBox.qrPayload);
+    await advanceTime(1);
+    expect(screen.getByTestId('scan-lock', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('a message stays while its code is in view', async () => {
+    for (let second = 0; second < 10; second += 1) {
+      await emitCode(WEB_ADDRESS);
+      await advanceTime(1000);
+    }
+    expect(screen.getByText('Not a box label')).toBeOnTheScreen();
+  });
+
+  test('a message expires after its code has left the view', async () => {
+    await emitCode(WEB_ADDRESS);
+    await advanceTime(1000);
+    expect(screen.getByText('Not a box label')).toBeOnTheScreen();
+    await advanceTime(TOAST_DURATION_MS);
+    expect(screen.queryByText('Not a box label')).toBeNull();
+  });
+});
+
+test('a hit plays a haptic and is announced', async () => {
   const { clothesBox } = await renderScanTab(backend);
   await emitCode(clothesBox.qrPayload);
-  await screen.findByTestId('scan-lock', { includeHiddenElements: true }, { interval: 1 });
   await expectBoxDetail(clothesBox);
   expect(notificationAsync.mock.calls).toEqual([['success']]);
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Opened box 1, Winter clothes');

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { afterEach, beforeEach, mock, test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatQrPayload } from '../../domain/qrPayload.js';
 import { BATCH_DURATIONS_MS, createCodeSelector, IDLE_TIMEOUT_MS } from '../../utils/createCodeSelector.js';

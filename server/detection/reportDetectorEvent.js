@@ -32,4 +32,4 @@ export function createEventReporter(printLine) {
   };
 }
 
-export const reportDetectorEvent = createEventReporter(console.log);
+export const reportDetectorEvent = createEventReporter((line) => console.log(line));

@@ -46,12 +46,14 @@ function BoxDraftNotice({ boxId, style }) {
     if (hasReview) openReview({ boxId, destination: form ? 'form' : 'box' });
   }
 
-  if (getEditRestriction(box)) return null;
+  // A trashed box's draft waits for Restore. The draft of any other uneditable box can only be discarded.
+  const restriction = getEditRestriction(box);
+  if (restriction === 'trashed') return null;
   return (
     <Notice
       icon={form ? 'create' : 'sparkles'}
       title={getTitle(form)}
-      message={form?.fields.name ?? box.name}
+      message={restriction ? strings.boxEdit.notEditable[restriction].title : (form?.fields.name ?? box.name)}
       style={style}
     >
       <View style={styles.actions}>
@@ -61,7 +63,7 @@ function BoxDraftNotice({ boxId, style }) {
           label={strings.common.discard}
           onPress={() => setIsConfirming(true)}
         />
-        <Button isCompact label={resume} onPress={resumeDrafts} />
+        {!restriction && <Button isCompact label={resume} onPress={resumeDrafts} />}
       </View>
       <ConfirmDialog
         isVisible={isConfirming}

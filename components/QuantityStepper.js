@@ -41,6 +41,7 @@ export default function QuantityStepper({ itemName, value, onChange, ...inputPro
         value={text}
         onChangeText={(nextText) => onChange(parseQuantity(nextText))}
         inputMode="numeric"
+        enterKeyHint="done"
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[styles.input, { width: Math.min(text.length, MAX_VISIBLE_DIGIT_COUNT) * DIGIT_WIDTH }]}

@@ -26,7 +26,7 @@ export default function ScanContentsButton({
   const box = useSelector((state) => selectFormBox(state, { boxId, isNew }));
   const hasReview = useSelector((state) => selectReview(state, boxId) !== undefined);
   const isOnline = useSelector(selectIsOnline);
-  const { scan, scanFromLibrary, scanAdvice, resume, needsConnection } = strings.suggestions;
+  const { scan, scanFromLibrary, scanAdvice, resume, needsConnection, offlineAdvice } = strings.suggestions;
 
   const showReview = () => openReview({ boxId, destination });
   const [checkConnection, isCheckingConnection] = useAsyncAction(() =>
@@ -44,15 +44,15 @@ export default function ScanContentsButton({
   }
   if (!isOnline) {
     return (
-      <Button
-        variant="secondary"
-        icon="cloud-offline-outline"
-        label={needsConnection}
-        accessibilityHint={scan}
-        isBusy={isCheckingConnection}
-        onPress={checkConnection}
-        style={style}
-      />
+      <CaptionedControl caption={offlineAdvice} style={style}>
+        <Button
+          variant="secondary"
+          icon="cloud-offline-outline"
+          label={needsConnection}
+          isBusy={isCheckingConnection}
+          onPress={checkConnection}
+        />
+      </CaptionedControl>
     );
   }
   if (photoId) {
@@ -60,7 +60,7 @@ export default function ScanContentsButton({
   }
 
   return (
-    <View style={[styles.container, style]}>
+    <CaptionedControl caption={scanAdvice} style={style}>
       <PhotoSourceButtons
         request={{ boxId, isNew, destination, purpose: 'scan' }}
         cameraLabel={scan}
@@ -68,8 +68,16 @@ export default function ScanContentsButton({
         variant={variant}
         onImported={showReview}
       />
-      <AppText variant="caption" color="mutedText" style={styles.advice}>
-        {scanAdvice}
+    </CaptionedControl>
+  );
+}
+
+function CaptionedControl({ caption, style, children }) {
+  return (
+    <View style={[styles.container, style]}>
+      {children}
+      <AppText variant="caption" color="mutedText" style={styles.caption}>
+        {caption}
       </AppText>
     </View>
   );
@@ -77,5 +85,5 @@ export default function ScanContentsButton({
 
 const styles = StyleSheet.create({
   container: { alignSelf: 'stretch', gap: 8 },
-  advice: { textAlign: 'center' },
+  caption: { textAlign: 'center' },
 });

@@ -20,7 +20,8 @@ const MIN_HEIGHT_LIMIT = 220;
 
 function getHint({ rows, highlight, shownPhoto }, pendingPoints) {
   const { hints, scanAdvice } = strings.suggestions;
-  if (shownPhoto.status !== 'scanned') return scanAdvice;
+  if (shownPhoto.status === 'pending') return scanAdvice;
+  if (shownPhoto.status === 'failed') return null;
   if (pendingPoints.length > 0) return hints.naming;
   const hasHighlightedOutline = rows.some((row) => row.id === highlight?.rowId && row.regions.length > 0);
   return hasHighlightedOutline ? hints.highlighted : hints.idle;

@@ -1,4 +1,6 @@
 // Says why a photo has no suggestions, and offers Retry where that can help.
+import { StyleSheet, View } from 'react-native';
+
 import Button from '../../components/Button';
 import Notice from '../../components/Notice';
 import ScrollTarget from '../../components/ScrollTarget';
@@ -24,9 +26,29 @@ export default function ScanProblemNotice({ photo, editor }) {
     <ScrollTarget revealRequest={problem.title}>
       <Notice tone={problem.tone} icon={problem.icon} title={problem.title} message={message}>
         {problem.canRetry && (
-          <Button isCompact icon="refresh" label={strings.common.retry} onPress={retryScan} />
+          <View style={styles.actions}>
+            <Button
+              isCompact
+              icon="refresh"
+              label={strings.common.retry}
+              onPress={retryScan}
+              style={styles.action}
+            />
+            <Button
+              variant="secondary"
+              isCompact
+              label={strings.suggestions.addManually}
+              onPress={() => editor.addTypedRow()}
+              style={styles.action}
+            />
+          </View>
         )}
       </Notice>
     </ScrollTarget>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  action: { flexGrow: 1 },
+});

@@ -1,6 +1,6 @@
 // One row of the review: checkbox, crop, editable name, quantity and alternative names.
 import { useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import CheckMark from '../../components/CheckMark';
 import FieldError from '../../components/FieldError';
@@ -31,7 +31,13 @@ export default function SuggestionRow({ row, editor, error }) {
   const spokenName = row.name || strings.boxEdit.items.unnamed;
 
   const changeRow = (fields) => editor.changeRow(row.id, fields);
-  const toggleHighlight = () => (isHighlighted ? editor.clearHighlight() : editor.highlightRow(row));
+
+  // The photo is hidden while the keyboard is open.
+  function toggleHighlight() {
+    Keyboard.dismiss();
+    if (isHighlighted && !isFocused) editor.clearHighlight();
+    else editor.highlightRow(row);
+  }
 
   function toggleSelection() {
     playLightHaptic();
@@ -83,7 +89,7 @@ export default function SuggestionRow({ row, editor, error }) {
             <RowCrop
               row={row}
               photos={editor.photos}
-              label={strings.suggestions.formatHighlightLabel(spokenName)}
+              label={strings.suggestions.formatHighlightLabel(row.number, spokenName)}
               onPress={toggleHighlight}
             />
           )}

@@ -39,7 +39,9 @@ test('acceptance check 1: a new account is empty, and its first box appears with
   await screen.findByTestId('box-detail');
   await pressButton('Back');
 
-  expect(await screen.findByRole('button', { name: /^Winter clothes, box 1\b/ })).toBeOnTheScreen();
+  const card = within(await screen.findByTestId('box-card'));
+  expect(card.getByText('Winter clothes')).toBeOnTheScreen();
+  expect(card.getByText('#1')).toBeOnTheScreen();
   await waitForServerBox(account, { name: 'Winter clothes', number: 1 });
 });
 

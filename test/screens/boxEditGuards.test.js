@@ -94,3 +94,15 @@ test('the form gives way to an explanation when the box becomes inaccessible', a
 
   expect(screen.getByText("This box isn't available")).toBeOnTheScreen();
 });
+
+test('the draft of an inaccessible box can be discarded but not continued', async () => {
+  const { owner, box, store } = await openSharedBoxForm('editor');
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Pantry');
+  await owner.request('POST', `/boxes/${box.id}/trash`);
+  await act(() => store.dispatch(runSyncCycle()));
+
+  await renderApp({ backend });
+
+  expect(await screen.findByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Continue' })).toBeNull();
+});

@@ -151,7 +151,8 @@ test('after a 401, the same user gets back the review and the queued changes', a
   await pressButton('Add 1 item');
 
   await waitForPathname(`/box/${box.id}`);
-  await waitFor(() => expect(selectPendingChangeCount(store.getState())).toBe(0));
+  await act(() => store.dispatch(runSyncCycle()));
+  expect(selectPendingChangeCount(store.getState())).toBe(0);
   expect(selectBoxById(store.getState(), box.id)).toMatchObject({
     notes: '5',
     items: [{ name: 'Hammer' }],

@@ -15,7 +15,7 @@ const KEY_ON_BLANKET = createSuggestion('Key', { regions: [{ x: 0.2, y: 0.6, wid
 test('pressing a row highlights each of its outlines', async () => {
   await scanBox(backend, [MUGS, HAMMER]);
 
-  await pressButton('Show Mug in the photo');
+  await pressButton('1: Show Mug in the photo');
 
   expect(screen.getAllByTestId('highlighted-outline')).toHaveLength(3);
 });

@@ -3,5 +3,6 @@ export const PAPER_PALETTE = {
   backing: '#ECECF0',
   label: '#FFFFFF',
   outline: '#C7C7CC',
+  pressedTint: '#007AFF33',
   ink: '#000000',
 };

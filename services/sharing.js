@@ -1,13 +1,14 @@
 // Opens the system share sheet for a local file.
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { getSharingDirectory } from './sharingDirectory';
 import { wrapStorageErrors } from './StorageError';
 
 // The share sheet takes the name, and on iOS also the type, from the path of the file.
 const createNamedCopy = wrapStorageErrors(async (uri, fileName) => {
   const source = new File(uri);
-  const directory = new Directory(Paths.cache, 'sharing', source.name);
+  const directory = new Directory(getSharingDirectory(), source.name);
   directory.create({ intermediates: true, idempotent: true });
 
   // expo-file-system leaves `[`, `]` and `|` in a path segment unescaped, and Android rejects such a URI.

@@ -1,7 +1,6 @@
 // One sheet of labels. With `onSlotPress`, each slot is a button.
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import Touchable from '../../components/Touchable';
 import { RADIUS, SHADOW } from '../../constants/Metrics';
 import { PAPER_PALETTE } from '../../constants/PaperPalette';
 import { strings } from '../../locales';
@@ -11,7 +10,6 @@ export default function SheetPreview({ labels, template, width, onSlotPress }) {
   const { page, label, slots } = template;
   const scale = width / page.width;
   const firstSlotIndex = slots.indexOf(labels[0].slot);
-  const Slot = onSlotPress ? Touchable : View;
 
   return (
     <View style={[styles.sheet, { width, height: page.height * scale }]}>
@@ -19,12 +17,8 @@ export default function SheetPreview({ labels, template, width, onSlotPress }) {
         const box = labels[slotIndex - firstSlotIndex]?.box;
         return (
           // The box id as key keeps a moved label's QR code from being encoded again.
-          <Slot
+          <View
             key={box?.id ?? slotIndex}
-            accessible
-            role={onSlotPress ? 'button' : 'img'}
-            aria-label={strings.labels.preview.formatSlotName(slotIndex + 1, box)}
-            onPress={onSlotPress && (() => onSlotPress(slotIndex))}
             style={[
               styles.slot,
               slotIndex < firstSlotIndex && styles.usedSlot,
@@ -32,7 +26,13 @@ export default function SheetPreview({ labels, template, width, onSlotPress }) {
             ]}
           >
             {box && <LabelPreview box={box} template={template} scale={scale} />}
-          </Slot>
+            <Pressable
+              role={onSlotPress ? 'button' : 'img'}
+              aria-label={strings.labels.preview.formatSlotName(slotIndex + 1, box)}
+              onPress={() => onSlotPress?.(slotIndex)}
+              style={({ pressed }) => [StyleSheet.absoluteFill, pressed && onSlotPress && styles.pressedSlot]}
+            />
+          </View>
         );
       })}
     </View>
@@ -50,5 +50,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  pressedSlot: { backgroundColor: PAPER_PALETTE.pressedTint },
   usedSlot: { borderStyle: 'dashed', backgroundColor: PAPER_PALETTE.backing },
 });

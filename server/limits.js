@@ -10,8 +10,7 @@ export const MAX_BUFFERED_BYTES_PER_USER = 64 * MEGABYTE;
 export const MAX_IMAGE_SIDE_PIXELS = 32_768;
 export const MAX_IMAGE_PIXELS = 120_000_000;
 // Progressive JPEG, interlaced PNG and WebP can need memory for every pixel while they are decoded.
-// The limit is halved at 16 bits per channel.
-export const MAX_BUFFERED_IMAGE_PIXELS = 52_000_000;
+export const MAX_BUFFERED_IMAGE_PIXELS = 26_000_000;
 
 export const MAX_INVITATION_MAILS_PER_DAY = 50;
 

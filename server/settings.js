@@ -9,7 +9,6 @@ import { UsageError } from './commands/runCommand.js';
 const environmentSchema = z.object({
   PORT: z.coerce.number({ error: 'must be a port number' }).int().min(0).max(65_535).default(3000),
   HOST: z.string().default('127.0.0.1'),
-  MODEL_DIR: z.string().optional(),
   MODEL_URL: z.url({ protocol: /^https?$/, error: 'must be an http(s) URL' }).optional(),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -32,6 +31,14 @@ export function readDataPaths(environment) {
   return getDataPaths(environment.DATA_DIR || 'data');
 }
 
+export function readModelSettings(environment) {
+  const defaultDirectory = path.join(readDataPaths(environment).dataDirectory, 'models');
+  return {
+    modelDirectory: path.resolve(environment.MODEL_DIR || defaultDirectory),
+    modelUrl: environment.MODEL_URL || undefined,
+  };
+}
+
 /** A variable that is set to an empty string counts as unset. */
 export function readSettings(environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
@@ -39,13 +46,11 @@ export function readSettings(environment) {
   if (error)
     throw new UsageError(error.issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n'));
 
-  const dataPaths = readDataPaths(environment);
   return {
-    ...dataPaths,
+    ...readDataPaths(environment),
+    ...readModelSettings(environment),
     port: variables.PORT,
     host: variables.HOST,
-    modelDirectory: path.resolve(variables.MODEL_DIR ?? path.join(dataPaths.dataDirectory, 'models')),
-    modelUrl: variables.MODEL_URL,
     smtpUrl: variables.SMTP_URL,
     mailFrom: variables.MAIL_FROM,
     appleClientId: variables.APPLE_CLIENT_ID,

@@ -24,14 +24,8 @@ function detectFormat(buffer) {
   return Object.keys(SIGNATURES).find((format) => SIGNATURES[format].test(header));
 }
 
-function getMaxPixels({ format, isProgressive, depth }) {
-  if (!isProgressive && format !== 'webp') return MAX_IMAGE_PIXELS;
-  return depth === 'ushort' ? MAX_BUFFERED_IMAGE_PIXELS / 2 : MAX_BUFFERED_IMAGE_PIXELS;
-}
-
-function assertImageSize(metadata) {
-  const { width, height } = metadata;
-  const maxPixels = getMaxPixels(metadata);
+function assertImageSize({ width, height, format, isProgressive }) {
+  const maxPixels = isProgressive || format === 'webp' ? MAX_BUFFERED_IMAGE_PIXELS : MAX_IMAGE_PIXELS;
   if (width * height > maxPixels || Math.max(width, height) > MAX_IMAGE_SIDE_PIXELS) {
     throw new HttpError(
       'image_too_large',

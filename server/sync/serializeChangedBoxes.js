@@ -19,7 +19,7 @@ function buildBooleanSql(condition) {
 }
 
 const CHANGED_BOXES_SQL = `
-  SELECT json_object(
+  SELECT CAST(json_group_array(json_object(
     'id', boxes.id,
     'ownerId', ownerId,
     'ownerEmail', users.email,
@@ -47,15 +47,14 @@ const CHANGED_BOXES_SQL = `
       ${buildChildArraySql('shares', ['id', 'inviteeEmail', 'role', 'createdAt'])},
       json_array()
     )
-  )
+  )) AS BLOB)
   FROM readableBoxes
   JOIN boxes ON boxes.id = readableBoxes.boxId
   JOIN users ON users.id = boxes.ownerId
   LEFT JOIN favorites ON favorites.boxId = boxes.id AND favorites.userId = :userId
   WHERE readableBoxes.userId = :userId AND readableBoxes.revision > :since`;
 
-/** Returns the JSON array of the boxes that the user may read and whose revision is above `since`. */
+/** Returns a Buffer with the JSON array of the user's readable boxes whose revision is above `since`. */
 export function serializeChangedBoxes(db, userId, since) {
-  const boxes = db.getValues(CHANGED_BOXES_SQL, { userId, since, qrPayloadPrefix: QR_PAYLOAD_PREFIX });
-  return `[${boxes.join(',')}]`;
+  return db.getValue(CHANGED_BOXES_SQL, { userId, since, qrPayloadPrefix: QR_PAYLOAD_PREFIX });
 }

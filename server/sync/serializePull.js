@@ -4,30 +4,30 @@ import { getRevision } from '../inventory/revisions.js';
 import { getReadableTerms } from './getReadableTerms.js';
 import { serializeChangedBoxes } from './serializeChangedBoxes.js';
 
-/** Returns JSON text. */
+/** Returns a Buffer of JSON. */
 export function serializePull(db, { userId, since, now }) {
   return db.runReadTransaction(() => {
-    const { categories, locations, tags } = getReadableTerms(db, userId);
-    const deletedBoxIds = db.getValues(
-      'SELECT id FROM deletedBoxes WHERE ownerId = ? AND revision > ?',
-      userId,
-      since,
-    );
-    const jsonByKey = {
+    const envelopeJson = JSON.stringify({
       cursor: getRevision(db),
       serverTime: now,
-      user: JSON.stringify(getUser(db, userId)),
-      boxRevisions: db.getValue(
-        'SELECT json_group_object(boxId, revision) FROM readableBoxes WHERE userId = ?',
+      user: getUser(db, userId),
+      deletedBoxIds: db.getValues(
+        'SELECT id FROM deletedBoxes WHERE ownerId = ? AND revision > ?',
         userId,
+        since,
       ),
-      boxes: serializeChangedBoxes(db, userId, since),
-      deletedBoxIds: JSON.stringify(deletedBoxIds),
-      categories: JSON.stringify(categories),
-      locations: JSON.stringify(locations),
-      tags: JSON.stringify(tags),
-    };
-    const members = Object.entries(jsonByKey).map(([key, json]) => `"${key}":${json}`);
-    return `{${members.join(',')}}`;
+      ...getReadableTerms(db, userId),
+    });
+    const revisionsJson = db.getValue(
+      'SELECT json_group_object(boxId, revision) FROM readableBoxes WHERE userId = ?',
+      userId,
+    );
+
+    // SQLite has already serialized the two large members, so they are inserted before the closing brace.
+    return Buffer.concat([
+      Buffer.from(`${envelopeJson.slice(0, -1)},"boxRevisions":${revisionsJson},"boxes":`),
+      serializeChangedBoxes(db, userId, since),
+      Buffer.from('}'),
+    ]);
   });
 }

@@ -12,7 +12,7 @@ import Database from 'better-sqlite3';
 import { TEST_ACCOUNTS } from '../../dev/server/testAccounts.js';
 import { getDataPaths } from '../../server/settings.js';
 import { startReleaseServer } from '../support/startReleaseServer.js';
-import { assertApplied, assertError } from './support/assertions.js';
+import { assertApplied, assertError, assertProperties } from './support/assertions.js';
 import {
   createTemporaryDirectory,
   listFiles,
@@ -145,6 +145,20 @@ describe('the backup command', () => {
       await restoredAccount.requestOrThrow('GET', `/photos/${id}`),
       await account.requestOrThrow('GET', `/photos/${id}`),
     );
+  });
+
+  test('a box that the backup lacks is not reported as deleted and can be sent again', async (t) => {
+    const { server, dataDirectory } = await setUpServer(t);
+    const account = await server.signUp('ada@example.com');
+    const outputDirectory = createTemporaryDirectory();
+    await runServerCommand(dataDirectory, 'backup', outputDirectory);
+    const { id, number } = await account.createBox({ number: 7 });
+    const { cursor } = await account.pullChanges();
+
+    const restoredAccount = (await setUpServer(t, outputDirectory)).server.createClient(account);
+    assertProperties(await restoredAccount.pullChanges(cursor), { boxRevisions: {}, deletedBoxIds: [] });
+    await restoredAccount.createBox({ id, number });
+    assertProperties((await restoredAccount.pullChanges(cursor)).boxes[0], { id, number: 7 });
   });
 
   test('does not overwrite a directory that has files', async () => {

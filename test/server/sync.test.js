@@ -87,3 +87,15 @@ test('a malformed cursor is rejected', async (t) => {
   const { owner } = await setUpBox(t);
   assertError(await owner.request('GET', '/sync?since=abc'), 400, 'invalid_request');
 });
+
+for (const encoding of ['gzip', 'br']) {
+  test(`a pull is compressed with ${encoding} on request`, async (t) => {
+    const { backend, owner, boxPath } = await setUpBox(t);
+    await owner.request('PATCH', boxPath, { notes: 'Ёлка '.repeat(300) });
+    const headers = { Authorization: `Bearer ${owner.token}`, 'Accept-Encoding': encoding };
+    const response = await fetch(`${backend.url}/sync`, { headers });
+
+    assert.equal(response.headers.get('Content-Encoding'), encoding);
+    assert.deepEqual((await response.json()).boxes, await owner.getBoxes());
+  });
+}

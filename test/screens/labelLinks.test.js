@@ -97,6 +97,18 @@ test('a link opens its box while another box is open', async () => {
   await expectBoxDetail(box);
 });
 
+test('a link leaves an unsaved form in place below the box', async () => {
+  const otherBox = await account.createBox({ name: 'Tools' });
+  await launchApp({ account, launchUrl: otherBox.qrPayload });
+  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  fireEvent.changeText(await screen.findByDisplayValue('Tools'), 'Garden tools');
+
+  await openLink(box.qrPayload);
+  await expectBoxDetail(box);
+  await expectBackToLeadTo(`/box/${otherBox.id}/edit`);
+  expect(screen.getByDisplayValue('Garden tools')).toBeOnTheScreen();
+});
+
 test('letter case and encoded white space in a link are ignored', async () => {
   await launchApp({ account, launchUrl: `${box.qrPayload.toUpperCase()}%20%0A` });
   await expectBoxDetail(box);

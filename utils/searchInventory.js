@@ -19,13 +19,15 @@ function findMatchingItems({ boxes, textsByBox }, getTokens) {
     const tokens = getTokens(boxText);
     if (tokens.length === 0) continue;
 
-    const prefix = tokens[0].text;
-    const spacedPrefix = ` ${prefix}`;
-    itemTexts.forEach((text, index) => {
-      if (!matchesAllTokens(text, tokens)) return;
-      const matches = text.startsWith(prefix) || text.includes(spacedPrefix) ? prefixMatches : otherMatches;
+    const { stem } = tokens[0];
+    const spacedStem = ` ${stem}`;
+    // Hermes interprets this loop, so one built-in call rejects most items before any other function runs.
+    for (let index = 0; index < itemTexts.length; index += 1) {
+      const text = itemTexts[index];
+      if (!text.includes(stem) || !matchesAllTokens(text, tokens)) continue;
+      const matches = text.startsWith(stem) || text.includes(spacedStem) ? prefixMatches : otherMatches;
       matches.push({ item: box.items[index], box });
-    });
+    }
   }
   return prefixMatches.concat(otherMatches);
 }

@@ -8,7 +8,7 @@ const NON_ASCII_PATTERN = /[^ -~]/;
 const IGNORED_CHARACTER_PATTERN = /[\ufe0f'`\-\u00ad\u200c-\u200f\u202a-\u202e]/g;
 const OUTER_PUNCTUATION_PATTERN = /^[",.;:!?]+|[",.;:!?]+$/g;
 const BOX_NUMBER_PATTERN = /^(?:box ?)?(?:#|no\.?|number)? ?(\d+)\.?$/;
-const SINGULAR_PATTERN = /^[a-z]{3,}$/;
+const ENGLISH_WORD_PATTERN = /^[a-z]{3,}$/;
 
 /**
  * Returns `text` in the form that tokens are matched against: "Kid’s T-shirt" becomes "kids tshirt". ASCII
@@ -19,12 +19,20 @@ export function foldSearchText(text) {
   return foldedText.replace(IGNORED_CHARACTER_PATTERN, '');
 }
 
-// Items are usually named in the singular ("Mug" × 6) and searched for in the plural.
+function getCommonPrefix(first, second) {
+  let length = 0;
+  while (length < first.length && first[length] === second[length]) length += 1;
+  return first.slice(0, length);
+}
+
+// Items are usually named in the singular ("Mug" × 6) and searched for in the plural, so a token also matches
+// its singular at the end of a word. Every match contains `stem`.
 function createToken(word) {
   const text = word.replace(OUTER_PUNCTUATION_PATTERN, '') || word;
-  const singular = pluralize.singular(text);
-  const isPlural = singular !== text && SINGULAR_PATTERN.test(singular);
-  return { text, singularPattern: isPlural ? new RegExp(`${singular}\\b`) : null };
+  const singular = ENGLISH_WORD_PATTERN.test(text) ? pluralize.singular(text) : text;
+  if (singular === text || !ENGLISH_WORD_PATTERN.test(singular))
+    return { text, stem: text, singularPattern: null };
+  return { text, stem: getCommonPrefix(text, singular), singularPattern: new RegExp(`${singular}\\b`) };
 }
 
 /** Returns `{ tokens, boxNumber }`. `boxNumber` is null unless `input` is a number such as "7" or "#7". */

@@ -3,20 +3,29 @@ import { useCallback, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { useBoxCardActions } from '../../hooks/useBoxCardActions';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { playLightHaptic } from '../../services/haptics';
 import ActionSheet from '../ActionSheet';
 import SwipeableBoxCard from './SwipeableBoxCard';
 
-/** `bottomInset` is the covered height below the list. `listProps` are FlatList's. */
-export default function BoxCardList({ boxes, bottomInset, ...listProps }) {
+const INITIAL_CARD_COUNT = 7;
+const OFFSCREEN_DELAY_MS = 250;
+
+/**
+ * `viewKey` identifies the filter and the sort order. When it changes, the first screen of cards is drawn before
+ * the others. `bottomInset` is the covered height below the list. `listProps` are FlatList's.
+ */
+export default function BoxCardList({ boxes, viewKey, bottomInset, ...listProps }) {
   const getActions = useBoxCardActions();
+  const isNewView = useDebouncedValue(viewKey, OFFSCREEN_DELAY_MS) !== viewKey;
   const [isScrollEnabled, setIsScrollEnabled] = useState(true);
-  // `box` outlives `isVisible`, so that the menu keeps its content while it fades out.
-  const [menu, setMenu] = useState({ box: null, isVisible: false });
+  const [pressedBox, setPressedBox] = useState();
+  const menuBox = useLastDefinedValue(pressedBox);
 
   const openMenu = useCallback((box) => {
     playLightHaptic();
-    setMenu({ box, isVisible: true });
+    setPressedBox(box);
   }, []);
 
   const renderCard = useCallback(
@@ -35,9 +44,10 @@ export default function BoxCardList({ boxes, bottomInset, ...listProps }) {
     <>
       <FlatList
         testID="box-list"
-        data={boxes}
+        data={isNewView ? boxes.slice(0, INITIAL_CARD_COUNT) : boxes}
         renderItem={renderCard}
-        initialNumToRender={8}
+        strictMode
+        initialNumToRender={INITIAL_CARD_COUNT}
         windowSize={5}
         scrollEnabled={isScrollEnabled}
         keyboardShouldPersistTaps="handled"
@@ -46,10 +56,10 @@ export default function BoxCardList({ boxes, bottomInset, ...listProps }) {
         {...listProps}
       />
       <ActionSheet
-        isVisible={menu.isVisible}
-        title={menu.box?.name}
-        options={menu.box ? getActions(menu.box) : []}
-        onClose={() => setMenu({ ...menu, isVisible: false })}
+        isVisible={pressedBox !== undefined}
+        title={menuBox?.name}
+        options={menuBox ? getActions(menuBox) : []}
+        onClose={() => setPressedBox(undefined)}
       />
     </>
   );

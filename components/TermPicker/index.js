@@ -1,5 +1,5 @@
 // A form field that selects a box's category, location or tags from the terms of the box's owner.
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -14,7 +14,7 @@ import TermDialog from '../TermDialog';
 const COLLAPSED_TERM_COUNT = 8;
 
 /** `value` is an array of ids if `kind` is 'tag', and otherwise an id or null. A second press deselects. */
-export default function TermPicker({ kind, ownerId, value, onChange }) {
+function TermPicker({ kind, ownerId, value, onChange }) {
   const dispatch = useDispatch();
   const kindStrings = strings.organize.kinds[kind];
   const terms = useSelector((state) => selectTerms(state, kind, ownerId));
@@ -85,6 +85,8 @@ export default function TermPicker({ kind, ownerId, value, onChange }) {
     </View>
   );
 }
+
+export default memo(TermPicker);
 
 const styles = StyleSheet.create({
   field: { gap: 8 },

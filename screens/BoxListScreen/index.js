@@ -1,82 +1,21 @@
 // The Boxes tab: every active box, filtered and sorted.
 import { useScrollToTop } from 'expo-router';
-import { useMemo, useRef } from 'react';
-import { StyleSheet } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useRef } from 'react';
 
-import AccountNotices from '../../components/AccountNotices';
-import BoxCardList from '../../components/BoxCardList';
-import DraftNotice from '../../components/DraftNotice';
-import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
-import SearchField from '../../components/SearchField';
-import { GUTTER } from '../../constants/Metrics';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useBoxFilter } from '../../hooks/useBoxFilter';
-import { useTabBarInset } from '../../hooks/useTabBarInset';
-import { useToast } from '../../hooks/useToast';
-import { strings } from '../../locales';
-import { runSyncCycle, selectActiveBoxes, selectSortMode } from '../../store';
-import { sortBoxes } from '../../utils/sortBoxes';
+import { useActiveBoxes } from '../../hooks/useActiveBoxes';
 import BoxListHeader from './BoxListHeader';
-import EmptyInventory from './EmptyInventory';
-import SortBar from './SortBar';
+import FilterableBoxList from './FilterableBoxList';
 
 export default function BoxListScreen() {
-  const dispatch = useDispatch();
-  const tabBarInset = useTabBarInset();
-  const { showToast } = useToast();
-  const boxes = useSelector(selectActiveBoxes);
-  const sortMode = useSelector(selectSortMode);
-  const sortedBoxes = useMemo(() => sortBoxes(boxes, sortMode), [boxes, sortMode]);
-  const { filterText, setFilterText, filteredBoxes } = useBoxFilter(sortedBoxes);
-  const hasBoxes = boxes.length > 0;
+  const boxes = useActiveBoxes();
   const listRef = useRef(null);
   useScrollToTop(listRef);
 
-  const [refreshBoxes, isRefreshing] = useAsyncAction(async () => {
-    const { isSuccessful } = await dispatch(runSyncCycle({ shouldAwaitUploads: false }));
-    if (!isSuccessful) showToast({ ...strings.boxList.refreshFailed, tone: 'warning' });
-  });
-
-  function handleFilterChange(text) {
-    setFilterText(text);
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }
-
   return (
     <ScreenContainer>
-      <BoxListHeader hasBoxes={hasBoxes} />
-      {hasBoxes && (
-        <SearchField
-          placeholder={strings.boxList.filterPlaceholder}
-          value={filterText}
-          onChangeText={handleFilterChange}
-          style={styles.filter}
-        />
-      )}
-      <BoxCardList
-        ref={listRef}
-        boxes={filteredBoxes}
-        bottomInset={tabBarInset}
-        refreshing={isRefreshing}
-        onRefresh={refreshBoxes}
-        ListHeaderComponent={
-          <>
-            <AccountNotices style={styles.notice} />
-            <DraftNotice style={styles.notice} />
-            {filteredBoxes.length > 0 && <SortBar boxCount={filteredBoxes.length} />}
-          </>
-        }
-        ListEmptyComponent={
-          hasBoxes ? <EmptyState icon="search-outline" {...strings.boxList.noMatches} /> : <EmptyInventory />
-        }
-      />
+      <BoxListHeader hasBoxes={boxes.length > 0} />
+      <FilterableBoxList boxes={boxes} listRef={listRef} />
     </ScreenContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  filter: { marginHorizontal: GUTTER, marginTop: 4, marginBottom: 8 },
-  notice: { marginHorizontal: GUTTER, marginVertical: 4 },
-});

@@ -9,7 +9,7 @@ import EmptyState from '../../components/EmptyState';
 import { GUTTER } from '../../constants/Metrics';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { strings } from '../../locales';
-import { selectActiveBoxes, selectTermsById } from '../../store';
+import { selectTermsById } from '../../store';
 import { buildSearchIndex } from '../../utils/buildSearchIndex';
 import { describeSearchResult } from '../../utils/describeSearchResult';
 import { searchInventory } from '../../utils/searchInventory';
@@ -32,10 +32,9 @@ function buildSections(results, expandedGroups) {
     }));
 }
 
-function SearchResults({ text }) {
+function SearchResults({ boxes, text }) {
   const tabBarInset = useTabBarInset();
   const listRef = useRef(null);
-  const boxes = useSelector(selectActiveBoxes);
   const termsById = useSelector(selectTermsById);
   const searchIndex = useMemo(() => buildSearchIndex(boxes, termsById), [boxes, termsById]);
   const query = useMemo(() => parseQuery(text), [text]);
@@ -81,7 +80,7 @@ function SearchResults({ text }) {
       renderSectionHeader={renderSectionHeader}
       renderSectionFooter={renderSectionFooter}
       stickySectionHeadersEnabled={false}
-      initialNumToRender={14}
+      initialNumToRender={10}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,17 +1,18 @@
 // The Search tab: one query over the local copy of every active box.
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import ScreenContainer from '../../components/ScreenContainer';
 import SearchField from '../../components/SearchField';
 import TabHeader from '../../components/TabHeader';
 import { GUTTER } from '../../constants/Metrics';
+import { useActiveBoxes } from '../../hooks/useActiveBoxes';
 import { strings } from '../../locales';
 import SearchResults from './SearchResults';
 
 export default function SearchScreen() {
   const [text, setText] = useState('');
-  const deferredText = useDeferredValue(text);
+  const boxes = useActiveBoxes();
 
   return (
     <ScreenContainer>
@@ -22,7 +23,7 @@ export default function SearchScreen() {
         onChangeText={setText}
         style={styles.field}
       />
-      <SearchResults text={deferredText} />
+      <SearchResults boxes={boxes} text={text} />
     </ScreenContainer>
   );
 }

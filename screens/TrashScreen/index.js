@@ -12,6 +12,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import SearchField from '../../components/SearchField';
 import { CARD_GAP, GUTTER } from '../../constants/Metrics';
 import { useBoxFilter } from '../../hooks/useBoxFilter';
+import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
 import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
 import { deleteBox, selectTrashedBoxes } from '../../store';
@@ -27,7 +28,8 @@ export default function TrashScreen() {
     [boxes],
   );
   const { filterText, setFilterText, filteredBoxes } = useBoxFilter(sortedBoxes);
-  const [deletion, setDeletion] = useState({ box: null, isVisible: false });
+  const [boxToDelete, setBoxToDelete] = useState();
+  const dialogBox = useLastDefinedValue(boxToDelete);
   const hasBoxes = boxes.length > 0;
 
   return (
@@ -43,9 +45,7 @@ export default function TrashScreen() {
       )}
       <FlatList
         data={filteredBoxes}
-        renderItem={({ item: box }) => (
-          <TrashedBoxCard box={box} onDelete={() => setDeletion({ box, isVisible: true })} />
-        )}
+        renderItem={({ item: box }) => <TrashedBoxCard box={box} onDelete={() => setBoxToDelete(box)} />}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -62,13 +62,13 @@ export default function TrashScreen() {
         }
       />
       <ConfirmDialog
-        isVisible={deletion.isVisible}
+        isVisible={boxToDelete !== undefined}
         icon="trash"
-        title={strings.trash.formatDeleteTitle(deletion.box?.name)}
+        title={strings.trash.formatDeleteTitle(dialogBox?.name)}
         message={strings.trash.deleteMessage}
         confirmLabel={strings.trash.deleteForever}
-        onConfirm={() => dispatch(deleteBox(deletion.box.id)).catch(showError)}
-        onClose={() => setDeletion({ ...deletion, isVisible: false })}
+        onConfirm={() => dispatch(deleteBox(dialogBox.id)).catch(showError)}
+        onClose={() => setBoxToDelete(undefined)}
       />
     </ScreenContainer>
   );

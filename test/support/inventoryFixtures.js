@@ -1,5 +1,5 @@
 // In-memory boxes and terms for tests of pure functions, as builders and as fast-check arbitraries.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 export const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 200 };
 

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SORT_MODES, sortBoxes } from '../../utils/sortBoxes.js';
 import { boxesArbitrary, buildBoxes, getNames, PROPERTY_OPTIONS } from '../support/inventoryFixtures.js';

@@ -1,7 +1,7 @@
 // Writes to a box's member list. They need a connection and are never queued.
 import { ApiError } from '../services/ApiError.js';
 import { selectBoxById } from './inventorySelectors.js';
-import { requestApi } from './requests.js';
+import { assertApplied, requestApi } from './requests.js';
 import { runBoundedSync } from './runBoundedSync.js';
 
 const SYNC_OPTIONS = { shouldAwaitUploads: false };
@@ -13,7 +13,7 @@ function isLocalOnlyBox(state, boxId) {
 function sendShareRequest(request) {
   return async (dispatch) => {
     try {
-      await dispatch(requestApi(request));
+      assertApplied(await dispatch(requestApi(request)));
     } catch (error) {
       // Another device has removed the share, and the sync removes it from this one.
       if (error.code !== 'not_found') throw error;

@@ -1,25 +1,28 @@
 // The frame of the signed-out screens: the logo and headings on a gradient, above a card that holds `children`.
 import { Image } from 'expo-image';
 import { StatusBar } from 'expo-status-bar';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import logo from '../../assets/logo.png';
-import { RADIUS } from '../../constants/Metrics';
+import { GUTTER, RADIUS } from '../../constants/Metrics';
 import { BACKDROP_OVERLAY } from '../../constants/SignInPalette';
 import { useSignInPalette } from '../../hooks/useSignInPalette';
 import AppText from '../AppText';
+import AutoScrollView from '../AutoScrollView';
 import ScreenContainer from '../ScreenContainer';
-import ScreenScrollView from '../ScreenScrollView';
 import Backdrop from './Backdrop';
 
 export default function SignInLayout({ title, message, children }) {
   const palette = useSignInPalette();
+  const insets = useSafeAreaInsets();
+  const minHeight = useWindowDimensions().height - insets.top;
 
   return (
     <ScreenContainer>
       <StatusBar style="light" />
       <Backdrop />
-      <ScreenScrollView contentContainerStyle={styles.content}>
+      <AutoScrollView contentStyle={[styles.content, { minHeight, paddingBottom: GUTTER + insets.bottom }]}>
         <View aria-hidden style={styles.logoTile}>
           <Image source={logo} style={styles.logo} />
         </View>
@@ -32,7 +35,7 @@ export default function SignInLayout({ title, message, children }) {
           </AppText>
         </View>
         <View style={[styles.card, palette.card]}>{children}</View>
-      </ScreenScrollView>
+      </AutoScrollView>
     </ScreenContainer>
   );
 }

@@ -4,17 +4,16 @@ import { useDispatch } from 'react-redux';
 
 import EmailField from '../../components/EmailField';
 import SignInLayout from '../../components/SignInLayout';
+import SignInField from '../../components/SignInLayout/SignInField';
 import SubmitButton from '../../components/SignInLayout/SubmitButton';
 import TextButton from '../../components/SignInLayout/TextButton';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useSignInPalette } from '../../hooks/useSignInPalette';
 import { strings } from '../../locales';
 import { requestPasswordReset } from '../../store/accountThunks';
 import { emailFormSchema } from '../../utils/accountSchemas';
 
 export default function CodeRequestStep({ initialEmail, onCodeSent }) {
   const dispatch = useDispatch();
-  const palette = useSignInPalette();
 
   const form = useRequestForm({
     schema: emailFormSchema,
@@ -27,12 +26,12 @@ export default function CodeRequestStep({ initialEmail, onCodeSent }) {
 
   return (
     <SignInLayout title={strings.signIn.reset.title} message={strings.signIn.reset.message}>
-      <EmailField
+      <SignInField
+        component={EmailField}
         {...form.getFieldProps('email')}
         textContentType="username"
         enterKeyHint="send"
         onSubmitEditing={form.submit}
-        paletteOverrides={palette.field}
       />
       <SubmitButton form={form} label={strings.signIn.sendCode} />
       <TextButton label={strings.signIn.reset.back} onPress={() => router.dismissTo('/sign-in')} />

@@ -4,11 +4,11 @@ import { useDispatch } from 'react-redux';
 import CodeField from '../../components/CodeField';
 import PasswordField from '../../components/PasswordField';
 import SignInLayout from '../../components/SignInLayout';
+import SignInField from '../../components/SignInLayout/SignInField';
 import SubmitButton from '../../components/SignInLayout/SubmitButton';
 import TextButton from '../../components/SignInLayout/TextButton';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useSignInPalette } from '../../hooks/useSignInPalette';
 import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
 import { requestPasswordReset, resetPassword } from '../../store/accountThunks';
@@ -16,7 +16,6 @@ import { newPasswordFormSchema } from '../../utils/accountSchemas';
 
 export default function NewPasswordStep({ email, onChangeEmail }) {
   const dispatch = useDispatch();
-  const palette = useSignInPalette();
   const { showToast } = useToast();
 
   const form = useRequestForm({
@@ -39,13 +38,13 @@ export default function NewPasswordStep({ email, onChangeEmail }) {
       title={strings.signIn.reset.codeTitle}
       message={strings.signIn.reset.formatCodeMessage(email)}
     >
-      <CodeField {...form.getFieldProps('code')} paletteOverrides={palette.field} />
-      <PasswordField
+      <SignInField component={CodeField} {...form.getFieldProps('code')} />
+      <SignInField
+        component={PasswordField}
         {...form.getFieldProps('password')}
         label={strings.signIn.reset.newPassword}
         isNew
         onSubmitEditing={form.submit}
-        paletteOverrides={palette.field}
       />
       <SubmitButton form={form} label={strings.signIn.reset.submit} />
       <TextButton label={strings.signIn.resendCode} isDisabled={isResending} onPress={resendCode} />

@@ -8,11 +8,11 @@ import EmailField from '../../components/EmailField';
 import Notice from '../../components/Notice';
 import PasswordField from '../../components/PasswordField';
 import SignInLayout from '../../components/SignInLayout';
+import SignInField from '../../components/SignInLayout/SignInField';
 import SubmitButton from '../../components/SignInLayout/SubmitButton';
 import TextButton from '../../components/SignInLayout/TextButton';
 import { credentialsSchema } from '../../domain/schemas';
 import { useRequestForm } from '../../hooks/useRequestForm';
-import { useSignInPalette } from '../../hooks/useSignInPalette';
 import { strings } from '../../locales';
 import { selectIsSessionExpired, selectLastEmail, signIn, signUp } from '../../store';
 import { signInFormSchema } from '../../utils/accountSchemas';
@@ -20,7 +20,6 @@ import AppleSignInSection from './AppleSignInSection';
 
 export default function SignInScreen() {
   const dispatch = useDispatch();
-  const palette = useSignInPalette();
   const lastEmail = useSelector(selectLastEmail);
   const isSessionExpired = useSelector(selectIsSessionExpired);
   const passwordRef = useRef(null);
@@ -44,20 +43,20 @@ export default function SignInScreen() {
   return (
     <SignInLayout {...(isSignUp ? strings.signIn.signUpHeadings : strings.signIn.signInHeadings)}>
       {isSessionExpired && !isSignUp && <Notice {...strings.signIn.sessionExpired} />}
-      <EmailField
+      <SignInField
+        component={EmailField}
         {...form.getFieldProps('email')}
         textContentType="username"
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordRef.current.focus()}
-        paletteOverrides={palette.field}
       />
-      <PasswordField
+      <SignInField
+        component={PasswordField}
         {...form.getFieldProps('password')}
         ref={passwordRef}
         isNew={isSignUp}
         onSubmitEditing={form.submit}
-        paletteOverrides={palette.field}
       />
       {!isSignUp && (
         <TextButton

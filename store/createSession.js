@@ -27,6 +27,7 @@ export function createSession({ token, userId, dispatch, getState, services, onU
     uploadFailureCounts: new Map(),
     activeUpload: null,
     offlineDownloadController: null,
+    lastPullCursor: null,
     reportedTimeZone: null,
 
     getState() {

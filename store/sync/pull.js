@@ -86,21 +86,22 @@ async function storeInventory(session, { response, receivedAt }, confirmedState)
 
 // Resolves to false when the response cannot be applied without a full pull.
 async function storeResponse(session, pull) {
-  const { requestState, response, since } = pull;
-  const state = session.getState();
-  const cursor = selectCursor(state);
-  const isSuperseded = cursor !== selectCursor(requestState) && cursor > response.cursor;
+  const { response, since, previousPullCursor } = pull;
+  // Not the checkpoint's cursor: a newer pull that failed partway has already written boxes.
+  const isSuperseded =
+    session.lastPullCursor !== previousPullCursor && session.lastPullCursor > response.cursor;
   if (isSuperseded) return true;
 
-  const confirmedState = getConfirmedState(state, pull);
+  const confirmedState = getConfirmedState(session.getState(), pull);
   if (since > 0 && !isCompleteResponse(confirmedState.boxesById, response)) return false;
+  session.lastPullCursor = response.cursor;
   await storeUser(session, pull);
   await storeInventory(session, pull, confirmedState);
   return true;
 }
 
 async function pullSince(session, since, { timeout, signal }) {
-  const requestState = session.getState();
+  const pull = { since, requestState: session.getState(), previousPullCursor: session.lastPullCursor };
   const response = await sendRequest(session, {
     method: 'GET',
     url: `/sync?since=${since}`,
@@ -111,7 +112,7 @@ async function pullSince(session, since, { timeout, signal }) {
     throw new ApiError('network_error', `Response from /sync is not for user ${session.userId}`);
   }
   const receivedAt = session.services.clock.now();
-  return session.runExclusive(() => storeResponse(session, { requestState, response, since, receivedAt }));
+  return session.runExclusive(() => storeResponse(session, { ...pull, response, receivedAt }));
 }
 
 /** `options` is `{ timeout, signal }`. Pulls may overlap: a response older than the stored copy is dropped. */

@@ -238,6 +238,21 @@ test('a delayed pull response does not replace a newer one', async () => {
   assert.deepEqual(listBoxNames(firstDevice), ['Newer']);
 });
 
+test('a delayed pull response does not replace a newer one that was partly stored', async () => {
+  const { account, boxId, firstDevice } = await createBoxOnTwoDevices();
+  await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Older' });
+  const finishPull = await startDelayedPull(firstDevice);
+  await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Newer' } }));
+  // The box is written and the change is removed; the checkpoint fails.
+  firstDevice.deviceStorage.failWriteAfter(2);
+  await firstDevice.runSync();
+
+  await finishPull();
+  await firstDevice.restartApp();
+
+  assert.deepEqual(listBoxNames(firstDevice), ['Newer']);
+});
+
 test('a pull that started before an acknowledgement does not remove that change', async () => {
   const { boxId, firstDevice } = await createBoxOnTwoDevices();
   const finishPull = await startDelayedPull(firstDevice);

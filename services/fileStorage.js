@@ -12,6 +12,9 @@ import { StorageError, wrapStorageErrors } from './StorageError';
 // expo-file-system reports the HTTP status of a failed download only in its error message.
 const HTTP_STATUS_PATTERN = /response has status:? (\d{3})/;
 
+// The cache directories in which Expo's modules return the user's photos, documents and label PDFs.
+const OUTPUT_DIRECTORY_NAMES = ['Camera', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+
 function getUserDirectory(userId) {
   return new Directory(Paths.document, 'users', userId);
 }
@@ -93,6 +96,7 @@ export function createFileStorage(apiClient) {
     deleteAllFiles: wrapStorageErrors((userId) => {
       deleteIfPresent(getUserDirectory(userId));
       deleteIfPresent(getSharingDirectory());
+      for (const name of OUTPUT_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
     }),
   };
 }

@@ -3,10 +3,9 @@ import { Buffer } from 'node:buffer';
 import { randomUUID } from 'node:crypto';
 
 import { waitFor } from '@testing-library/react-native';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { createServices } from '../../services/createServices';
-import { getSharingDirectory } from '../../services/sharingDirectory';
 import {
   cancelOfflineDownload,
   createStore,
@@ -185,9 +184,10 @@ test("signing out deletes the user's files", async () => {
   expect(Paths.document.size).toBe(0);
 });
 
-test('signing out deletes the copies made for the share sheet', async () => {
-  getSharingDirectory().create();
-  new File(getSharingDirectory(), 'receipt.pdf').write('private');
+test.each(['sharing', 'DocumentPicker'])('signing out deletes the cache directory %s', async (name) => {
+  const directory = new Directory(Paths.cache, name);
+  directory.create();
+  new File(directory, 'receipt.pdf').write('private');
 
   await store.dispatch(signOut());
 

@@ -1,4 +1,5 @@
 // Offers to resume each unsaved box form and unfinished review. Renders nothing when there is none.
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -28,7 +29,10 @@ function getTitle(form) {
 
 export default function DraftNotice({ style }) {
   const boxIds = useSelector(selectDraftBoxIds, shallowEqual);
+  const isFocused = useIsFocused();
   usePendingPhotoRecovery();
+  // A draft that is being edited changes on each keystroke, while this screen is hidden behind the form.
+  if (!isFocused) return null;
   return boxIds.map((boxId) => <BoxDraftNotice key={boxId} boxId={boxId} style={style} />);
 }
 

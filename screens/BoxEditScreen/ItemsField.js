@@ -1,5 +1,5 @@
 // The items of the box form, below the button that scans a photo for them.
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -12,10 +12,15 @@ import { strings } from '../../locales';
 import { addRecords } from '../../utils/boxForm';
 import ItemRow from './ItemRow';
 
+const INITIAL_ROW_COUNT = 10;
+
 export default function ItemsField({ boxId, isNew, items, errors, firstError, updateForm }) {
   const palette = usePalette();
   const { createId } = useServices();
   const [activeItemId, setActiveItemId] = useState(null);
+  // False in the first render, so the screen opens before the rows below its bottom edge are drawn.
+  const shouldRenderAllRows = useDeferredValue(true, false);
+  const renderedItems = shouldRenderAllRows ? items : items.slice(0, INITIAL_ROW_COUNT);
 
   function addBlankItem() {
     const item = { id: createId(), name: '', quantity: 1, source: 'manual' };
@@ -28,7 +33,7 @@ export default function ItemsField({ boxId, isNew, items, errors, firstError, up
       <AppText variant="label">{strings.boxEdit.items.title}</AppText>
       <ScanContentsButton boxId={boxId} isNew={isNew} destination="form" variant="tinted" />
       <View style={[styles.list, { backgroundColor: palette.card, borderColor: palette.border }]}>
-        {items.map((item, index) => (
+        {renderedItems.map((item, index) => (
           <ItemRow
             key={item.id}
             item={item}

@@ -1,0 +1,95 @@
+// Every field of a box.
+import { memo, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import AutoScrollView from '../../components/AutoScrollView';
+import FieldError from '../../components/FieldError';
+import ProSection from '../../components/ProSection';
+import ScrollTarget from '../../components/ScrollTarget';
+import TermPicker from '../../components/TermPicker';
+import TextField from '../../components/TextField';
+import { useInputFocus } from '../../hooks/useInputFocus';
+import { strings } from '../../locales';
+import { addRecords, removeRecord, setFields } from '../../utils/boxForm';
+import ItemsField from './ItemsField';
+import PhotosField from './PhotosField';
+
+// TermPicker is memoized, so a stable `onChange` keeps its chips from rendering on each keystroke.
+function TermField({ kind, field, values, updateForm }) {
+  const handleChange = useCallback(
+    (value) => updateForm((form) => setFields(form, { [field]: value })),
+    [field, updateForm],
+  );
+  return <TermPicker kind={kind} ownerId={values.ownerId} value={values[field]} onChange={handleChange} />;
+}
+
+function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
+  const notesFocus = useInputFocus();
+
+  const createSetter = (field) => (value) => updateForm((form) => setFields(form, { [field]: value }));
+  const createRemover = (collection) => (id) => updateForm((form) => removeRecord(form, collection, id));
+  const getRevealRequest = (field) => firstError?.key === field && firstError;
+
+  return (
+    <AutoScrollView contentStyle={styles.content}>
+      <ScrollTarget revealRequest={getRevealRequest('name')}>
+        <TextField
+          label={strings.boxEdit.name}
+          placeholder={strings.boxEdit.namePlaceholder}
+          value={values.name}
+          error={errors.name}
+          onChangeText={createSetter('name')}
+          enterKeyHint="done"
+        />
+      </ScrollTarget>
+      <ItemsField
+        boxId={boxId}
+        isNew={isNew}
+        items={values.items}
+        errors={errors}
+        firstError={firstError}
+        updateForm={updateForm}
+      />
+      <PhotosField boxId={boxId} isNew={isNew} photos={values.photos} onRemove={createRemover('photos')} />
+      <TermField kind="location" field="locationId" values={values} updateForm={updateForm} />
+      <TermField kind="category" field="categoryId" values={values} updateForm={updateForm} />
+      <ScrollTarget revealRequest={getRevealRequest('tagIds')} style={styles.tags}>
+        <TermField kind="tag" field="tagIds" values={values} updateForm={updateForm} />
+        <FieldError message={errors.tagIds} />
+      </ScrollTarget>
+      <ScrollTarget isFocused={notesFocus.isFocused} revealRequest={getRevealRequest('notes')}>
+        <TextField
+          label={strings.boxEdit.notes}
+          placeholder={strings.boxEdit.notesPlaceholder}
+          value={values.notes ?? ''}
+          error={errors.notes}
+          onChangeText={createSetter('notes')}
+          multiline
+          {...notesFocus.focusHandlers}
+        />
+      </ScrollTarget>
+      <ScrollTarget revealRequest={getRevealRequest('reminder')}>
+        <ProSection
+          boxId={boxId}
+          role={values.role}
+          reminder={values.reminder}
+          reminderError={errors.reminder}
+          onReminderChange={createSetter('reminder')}
+          attachments={values.attachments}
+          onAddAttachment={(attachment) =>
+            updateForm((form) => addRecords(form, 'attachments', [attachment]))
+          }
+          onRemoveAttachment={createRemover('attachments')}
+        />
+      </ScrollTarget>
+    </AutoScrollView>
+  );
+}
+
+// A save changes the box and then deletes the draft. The fields skip both renders, as the screen is about to close.
+export default memo(BoxFields, (previousProps, nextProps) => nextProps.isSaving);
+
+const styles = StyleSheet.create({
+  content: { gap: 20 },
+  tags: { gap: 8 },
+});

@@ -21,7 +21,13 @@ export default function Chip({ label, icon, dotColor, isSelected, style, ...touc
       {...touchableProps}
     >
       {icon && <Icon name={icon} size={16} color={foreground} />}
-      {dotColor && <ColorDot color={dotColor} size={10} />}
+      {dotColor && (
+        <ColorDot
+          color={dotColor}
+          size={14}
+          style={[styles.dot, { borderColor: isSelected ? palette.onFill : palette.fieldFill }]}
+        />
+      )}
       <AppText variant="label" color={foreground} numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
@@ -39,5 +45,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
   },
+  dot: { borderWidth: 2 },
   label: { flexShrink: 1 },
 });

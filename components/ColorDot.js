@@ -1,6 +1,8 @@
 // A small disc in a tag's colour.
 import { View } from 'react-native';
 
-export default function ColorDot({ color, size = 8 }) {
-  return <View style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }} />;
+export default function ColorDot({ color, size = 8, style }) {
+  return (
+    <View style={[{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }, style]} />
+  );
 }

@@ -1,8 +1,8 @@
 // Returns the palette of the system colour scheme.
-import { useColorScheme } from 'react-native';
+import { useContext } from 'react';
 
-import { DARK_PALETTE, LIGHT_PALETTE } from '../constants/Palette';
+import { PaletteContext } from '../contexts/PaletteContext';
 
 export function usePalette() {
-  return useColorScheme() === 'dark' ? DARK_PALETTE : LIGHT_PALETTE;
+  return useContext(PaletteContext);
 }

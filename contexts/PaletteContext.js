@@ -1,0 +1,6 @@
+// Holds the current palette, so that one subscription to the colour scheme serves every component.
+import { createContext } from 'react';
+
+import { LIGHT_PALETTE } from '../constants/Palette';
+
+export const PaletteContext = createContext(LIGHT_PALETTE);

@@ -1,5 +1,5 @@
 // The scrolling body of Box detail: the summary, the virtualized items, then the other sections.
-import { useDeferredValue, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -18,7 +18,7 @@ const INITIAL_ROW_COUNT = 15;
 // A longer list starts collapsed, so that the sections below it stay within reach.
 const COLLAPSED_ROW_COUNT = 50;
 
-export default function BoxContents({ box }) {
+function BoxContents({ box }) {
   const paddingBottom = GUTTER + useSafeAreaInsets().bottom;
   const [isExpanded, setIsExpanded] = useState(false);
   // False in the first render, so the items are drawn before the photos and the QR code.
@@ -26,14 +26,19 @@ export default function BoxContents({ box }) {
   const itemCount = box.items.length;
   const items = isExpanded ? box.items : box.items.slice(0, COLLAPSED_ROW_COUNT);
 
+  const lastIndex = items.length - 1;
+  const renderItem = useCallback(
+    ({ item, index }) => <ItemRow item={item} isFirst={index === 0} isLast={index === lastIndex} />,
+    [lastIndex],
+  );
+
   return (
     <FlatList
       testID="box-detail"
       data={items}
       initialNumToRender={INITIAL_ROW_COUNT}
-      renderItem={({ item, index }) => (
-        <ItemRow item={item} isFirst={index === 0} isLast={index === items.length - 1} />
-      )}
+      renderItem={renderItem}
+      strictMode
       contentContainerStyle={[styles.content, { paddingBottom }]}
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
@@ -65,6 +70,8 @@ export default function BoxContents({ box }) {
     />
   );
 }
+
+export default memo(BoxContents);
 
 const styles = StyleSheet.create({
   content: { padding: GUTTER },

@@ -1,4 +1,5 @@
 // The box's QR code, black on white in both colour schemes so that another device can scan it.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
@@ -12,7 +13,7 @@ const CODE_SIZE = 198;
 // The standard's four modules, of a symbol that is 33 modules wide.
 const QUIET_ZONE = (4 * CODE_SIZE) / 33;
 
-export default function BoxQrCode({ boxId }) {
+function BoxQrCode({ boxId }) {
   return (
     <Card title={strings.boxDetail.label}>
       <View
@@ -37,6 +38,8 @@ export default function BoxQrCode({ boxId }) {
     </Card>
   );
 }
+
+export default memo(BoxQrCode);
 
 const styles = StyleSheet.create({
   code: { alignSelf: 'center', borderRadius: RADIUS.control, overflow: 'hidden' },

@@ -1,4 +1,5 @@
 // One item as name × quantity. Consecutive rows join into a card.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -7,7 +8,7 @@ import { RADIUS } from '../../constants/Metrics';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 
-export default function ItemRow({ item, isFirst, isLast }) {
+function ItemRow({ item, isFirst, isLast }) {
   const palette = usePalette();
   const quantity = strings.boxDetail.formatQuantity(item.quantity);
 
@@ -42,6 +43,8 @@ export default function ItemRow({ item, isFirst, isLast }) {
     </View>
   );
 }
+
+export default memo(ItemRow);
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 16 },

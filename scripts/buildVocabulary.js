@@ -6,12 +6,11 @@ import { format, resolveConfig } from 'prettier';
 import { ensureModelFiles } from '../server/detection/ensureModelFiles.js';
 import { TEXT_ENCODER_FILE, TOKENIZER_FILE } from '../server/detection/modelFiles.js';
 import { createSession, Tensor } from '../server/detection/pipeline/onnxRuntime.js';
-import { averageVectors } from '../server/detection/pipeline/vectors.js';
 import { reportDetectorEvent } from '../server/detection/reportDetectorEvent.js';
 import { readEntries, writeEmbeddings } from '../server/detection/vocabulary/vocabularyFiles.js';
+import { readModelSettings } from '../server/settings.js';
 
 const ITEM_NAMES_URL = new URL('../constants/itemNames.js', import.meta.url);
-const PROMPT_TEMPLATES = ['a photo of a {}.'];
 const TOKEN_COUNT = 64;
 const END_TOKEN = 1;
 
@@ -28,17 +27,15 @@ async function loadTextEncoder(modelDirectory) {
   };
 }
 
+// Phrases are embedded as they are: a prompt such as "a photo of a ..." names crops less accurately.
 async function embedPhrases(phrases, embedText) {
-  const phraseEmbeddings = [];
+  const embeddings = [];
   for (const phrase of phrases) {
-    const promptEmbeddings = [];
-    for (const template of PROMPT_TEMPLATES)
-      promptEmbeddings.push(await embedText(template.replace('{}', phrase)));
-    phraseEmbeddings.push(averageVectors(promptEmbeddings));
-    if (phraseEmbeddings.length % 100 === 0)
-      console.log(`Embedded ${phraseEmbeddings.length} of ${phrases.length} phrases`);
+    embeddings.push(await embedText(phrase));
+    if (embeddings.length % 100 === 0)
+      console.log(`Embedded ${embeddings.length} of ${phrases.length} phrases`);
   }
-  return phraseEmbeddings;
+  return embeddings;
 }
 
 async function writeItemNames(entries) {
@@ -51,15 +48,11 @@ export const ITEM_NAMES = ${JSON.stringify(names.sort(new Intl.Collator('en').co
   );
 }
 
-const { MODEL_DIR: modelDirectory = 'data/models', MODEL_URL: modelUrl } = process.env;
-await ensureModelFiles([TOKENIZER_FILE, TEXT_ENCODER_FILE], {
-  modelDirectory,
-  modelUrl,
-  onEvent: reportDetectorEvent,
-});
+const settings = readModelSettings(process.env);
+await ensureModelFiles([TOKENIZER_FILE, TEXT_ENCODER_FILE], { ...settings, onEvent: reportDetectorEvent });
 
 const entries = await readEntries();
 await writeItemNames(entries);
 const phrases = entries.flatMap((entry) => entry.phrases);
-await writeEmbeddings(entries, await embedPhrases(phrases, await loadTextEncoder(modelDirectory)));
+await writeEmbeddings(entries, await embedPhrases(phrases, await loadTextEncoder(settings.modelDirectory)));
 console.log(`Wrote ${entries.length} entries with ${phrases.length} phrases.`);

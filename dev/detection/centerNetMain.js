@@ -23,8 +23,10 @@ function toDetection([left, top, right, bottom, score, classIndex]) {
   const [x, y, width, height] = [left, top, right - left, bottom - top].map(
     (value) => value / INPUT_SIDE_PIXELS,
   );
+  const name = CLASS_NAMES[classIndex - FIRST_CLASS_INDEX];
   return {
-    name: CLASS_NAMES[classIndex - FIRST_CLASS_INDEX],
+    name,
+    generalName: name,
     alternatives: [],
     confidence: score,
     box: intersectBoxes({ x, y, width, height }, FULL_IMAGE_BOX),

@@ -23,6 +23,13 @@ export function computeIou(first, second) {
 /** The fraction of `inner` that lies within `outer`. */
 export const computeContainment = (inner, outer) => getArea(intersectBoxes(inner, outer)) / getArea(inner);
 
+/** The fraction of the smaller box that lies within the larger one. */
+export const computeOverlap = (first, second) =>
+  Math.max(computeContainment(first, second), computeContainment(second, first));
+
+/** The distances from `box` to the left, top, right and bottom edges. */
+export const getEdgeDistances = ({ x, y, width, height }) => [x, y, 1 - x - width, 1 - y - height];
+
 export const containsPoint = (box, { x, y }) =>
   x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
 

@@ -1,28 +1,86 @@
-// Turns named boxes into the rows of a scan result.
-import { computeContainment } from './boxes.js';
+// Turns detections into the rows of a scan result: one row per name, counted, best first.
+import { computeContainment, computeOverlap, getArea } from './boxes.js';
+import { computeDotProduct } from './vectors.js';
 
-const LIKELY_CONFIDENCE = 0.3;
+export const CONFIDENCE = {
+  // A row starts selected.
+  likely: 0.22,
+  // A further detection of the same name adds to the quantity.
+  countable: 0.35,
+  // A detection is taken to be one whole object.
+  certain: 0.5,
+};
 const MAX_UNLIKELY_ROWS = 6;
-const NESTED_CONTAINMENT = 0.7;
-const NESTED_PENALTY = 0.6;
+const MAX_ALTERNATIVES = 3;
+const DUPLICATE_OVERLAP = 0.4;
+const MEMBER_CONTAINMENT = 0.8;
+const PAIR_SIMILARITY = 0.85;
 
-const compareConfidence = (first, second) => second.confidence - first.confidence;
-const areNested = (first, second) =>
-  Math.max(computeContainment(first, second), computeContainment(second, first)) > NESTED_CONTAINMENT;
+export const compareConfidences = (first, second) => second.confidence - first.confidence;
 
-export function buildRows(detections) {
-  const kept = [];
-  for (const detection of detections.filter(({ isBackground }) => !isBackground).sort(compareConfidence)) {
-    const nested = kept.filter(({ box }) => areNested(box, detection.box));
-    if (nested.some(({ name, alternatives }) => [name, alternatives[0]].includes(detection.name))) continue;
-    kept.push({ ...detection, confidence: detection.confidence * (nested.length > 0 ? NESTED_PENALTY : 1) });
+/** A bin full of toys is itself named "Toy", and would hide the toys as its duplicates. */
+function isGroup({ box, generalName }, detections) {
+  const members = detections.filter(
+    (member) =>
+      member.generalName === generalName &&
+      member.confidence > CONFIDENCE.certain &&
+      getArea(member.box) < getArea(box) / 2 &&
+      computeContainment(member.box, box) > MEMBER_CONTAINMENT,
+  );
+  return members.length >= 2;
+}
+
+const isDuplicate = (first, second) =>
+  first.generalName === second.generalName && computeOverlap(first.box, second.box) > DUPLICATE_OVERLAP;
+
+function selectDistinctItems(detections) {
+  const items = [];
+  for (const detection of detections.toSorted(compareConfidences)) {
+    if (detection.isBackground || isGroup(detection, detections)) continue;
+    if (!items.some((item) => isDuplicate(item, detection))) items.push(detection);
   }
+  return items;
+}
+
+const isPair = (first, second) =>
+  first.isPaired &&
+  first.generalName === second.generalName &&
+  computeDotProduct(first.embedding, second.embedding) > PAIR_SIMILARITY;
+
+/** Gives each item its `boxes`: its own, or two when it is merged with the other half of a pair. */
+function mergePairs(items) {
+  const mergedItems = [];
+  for (const item of items) {
+    const otherHalf = mergedItems.find((other) => other.boxes.length === 1 && isPair(other, item));
+    if (otherHalf) otherHalf.boxes.push(item.box);
+    else mergedItems.push({ ...item, boxes: [item.box] });
+  }
+  return mergedItems;
+}
+
+function groupByName(items) {
   const rowsByName = new Map();
-  for (const { name, alternatives, box, confidence } of kept.sort(compareConfidence)) {
-    const isLikely = confidence > LIKELY_CONFIDENCE;
-    if (!rowsByName.has(name)) rowsByName.set(name, { name, isLikely, alternatives, regions: [box] });
-    else if (isLikely) rowsByName.get(name).regions.push(box);
+  for (const { name, alternatives, boxes, confidence } of items) {
+    const row = rowsByName.get(name);
+    if (!row) {
+      const isLikely = confidence > CONFIDENCE.likely;
+      rowsByName.set(name, { name, quantity: 1, isLikely, alternatives, regions: boxes });
+    } else if (confidence > CONFIDENCE.countable) {
+      row.quantity += 1;
+      row.regions.push(...boxes);
+    }
   }
-  const rows = [...rowsByName.values()].map((row) => ({ ...row, quantity: row.regions.length }));
-  return rows.slice(0, rows.filter((row) => row.isLikely).length + MAX_UNLIKELY_ROWS);
+  return [...rowsByName.values()];
+}
+
+/** Returns `[{ name, quantity, isLikely, alternatives, regions }]`. */
+export function buildRows(detections) {
+  const allRows = groupByName(mergePairs(selectDistinctItems(detections)));
+  const rows = allRows.slice(0, allRows.filter((row) => row.isLikely).length + MAX_UNLIKELY_ROWS);
+  // A crop's runners-up are often its neighbours, which have rows of their own.
+  const isUnlisted = (name) => !rows.some((row) => row.name === name);
+  return rows.map((row) => ({
+    ...row,
+    alternatives: row.alternatives.filter(isUnlisted).slice(0, MAX_ALTERNATIVES),
+  }));
 }

@@ -1,23 +1,49 @@
-// Ranks the vocabulary's entries by their similarity to a crop's embedding.
-import { computeDotProduct } from './vectors.js';
+// Names a crop by the similarity of its embedding to the vocabulary's phrases.
+import { computeDotProduct, sumValues } from './vectors.js';
 
+// Close to the temperature that SigLIP 2 learned.
 const LOGIT_SCALE = 110;
-const MAX_ALTERNATIVES = 3;
+// "USB cable" is suggested when it holds this share of the probability of all cables, and otherwise "Cable".
+const MIN_KIND_SHARE = 0.7;
+const MAX_CANDIDATE_NAMES = 12;
 
-export function classifyEmbedding(embedding, vocabulary) {
-  const weights = vocabulary.map((entry) =>
-    Math.exp(
-      LOGIT_SCALE * Math.max(...entry.embeddings.map((phrase) => computeDotProduct(phrase, embedding))),
-    ),
-  );
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
-  const [best, ...others] = vocabulary
-    .map(({ name, isBackground }, index) => ({
-      name,
-      isBackground,
-      probability: weights[index] / totalWeight,
-    }))
+/** A softmax over all phrases, summed per entry. Returns `[{ entry, probability }]`, best first. */
+function rankEntries(embedding, vocabulary) {
+  const getWeight = (phraseEmbedding) =>
+    Math.exp(LOGIT_SCALE * computeDotProduct(phraseEmbedding, embedding));
+  const weights = vocabulary.map((entry) => sumValues(entry.embeddings.map(getWeight)));
+  const totalWeight = sumValues(weights);
+  return vocabulary
+    .map((entry, index) => ({ entry, probability: weights[index] / totalWeight }))
     .sort((first, second) => second.probability - first.probability);
-  const alternatives = others.filter((entry) => !entry.isBackground).slice(0, MAX_ALTERNATIVES);
-  return { ...best, alternatives: alternatives.map((entry) => entry.name) };
+}
+
+function findBestGeneralName(ranking) {
+  const probabilities = new Map();
+  for (const { entry, probability } of ranking) {
+    probabilities.set(entry.generalName, (probabilities.get(entry.generalName) ?? 0) + probability);
+  }
+  const [[generalName, probability]] = [...probabilities].sort(([, first], [, second]) => second - first);
+  return { generalName, probability };
+}
+
+/**
+ * Returns `{ name, generalName, probability, alternatives, isBackground, isPaired }`. `probability` is
+ * that of `generalName` with all its kinds, so that near-synonyms do not split it.
+ */
+export function classifyEmbedding(embedding, vocabulary) {
+  const ranking = rankEntries(embedding, vocabulary);
+  const { generalName, probability } = findBestGeneralName(ranking);
+  const bestKind = ranking.find(({ entry }) => entry.generalName === generalName);
+  const name = bestKind.probability >= MIN_KIND_SHARE * probability ? bestKind.entry.name : generalName;
+
+  const candidateNames = ranking
+    .filter(({ entry }) => !entry.isBackground)
+    .slice(0, MAX_CANDIDATE_NAMES)
+    .map(({ entry }) => entry.name);
+  const alternatives = [...new Set([generalName, ...candidateNames])].filter(
+    (candidate) => candidate !== name,
+  );
+  const { isBackground, isPaired } = bestKind.entry;
+  return { name, generalName, probability, alternatives, isBackground, isPaired };
 }

@@ -1,19 +1,28 @@
 // Parses entries.txt, whose header describes the format.
+const ENTRY_PATTERN = /^(?<indent> *)(?<marker>[!&]?)(?<body>.+)$/;
+
 const splitPhrases = (text) => text.split('|').map((phrase) => phrase.trim());
 
-/** Returns `[{ name, phrases, isBackground, parentIndex }]`. A top-level entry has no `parentIndex`. */
+/**
+ * Returns `[{ name, generalName, phrases, isBackground, isPaired }]`. `generalName` is the name of the
+ * top-level entry above an indented one, and a top-level entry's own name.
+ */
 export function parseEntries(text) {
   const lines = text.split(/\r?\n/).filter((line) => line.trim() && !line.startsWith('#'));
-  let topLevelIndex;
-  return lines.map((line, index) => {
-    const isIndented = line.startsWith(' ');
-    if (!isIndented) topLevelIndex = index;
-    const [nameText, phraseText = nameText] = line.replace(/^!/, '').split('=');
-    return {
-      name: splitPhrases(nameText)[0],
+  let topLevelEntry;
+  return lines.map((line) => {
+    const { indent, marker, body } = ENTRY_PATTERN.exec(line).groups;
+    const [nameText, phraseText = nameText] = body.split('=');
+    const [name] = splitPhrases(nameText);
+    const parent = indent ? topLevelEntry : undefined;
+    const entry = {
+      name,
+      generalName: parent?.name ?? name,
       phrases: splitPhrases(phraseText.toLowerCase()),
-      isBackground: line.startsWith('!'),
-      parentIndex: isIndented ? topLevelIndex : undefined,
+      isBackground: marker === '!',
+      isPaired: marker === '&' || Boolean(parent?.isPaired),
     };
+    if (!indent) topLevelEntry = entry;
+    return entry;
   });
 }

@@ -27,6 +27,11 @@ function setSecurityHeaders(request, response, next) {
   next();
 }
 
+// A lone surrogate, such as half of a truncated emoji, would be stored and pulled as invalid UTF-8.
+function replaceLoneSurrogates(_key, value) {
+  return typeof value === 'string' ? value.toWellFormed() : value;
+}
+
 function rejectUnknownRoute(request) {
   throw new HttpError('not_found', `No route matches ${request.method} ${request.path}`);
 }
@@ -58,7 +63,7 @@ export function createApi(dependencies) {
   // Any origin is allowed because requests are authorized by a bearer token, never by a cookie.
   app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
   app.use(setSecurityHeaders);
-  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES, reviver: replaceLoneSurrogates }));
 
   app.get('/health', (request, response) => response.json({ ok: true, detector: detector.getStatus() }));
   app.use(createSignInRoutes(context));

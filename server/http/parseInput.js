@@ -5,6 +5,9 @@ import { HttpError } from './HttpError.js';
 export function parseInput(schema, input) {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
+  if (input === undefined) {
+    throw new HttpError('invalid_request', 'body: expected JSON with Content-Type: application/json');
+  }
 
   const [issue] = result.error.issues;
   throw new HttpError('invalid_request', `${issue.path.join('.') || 'body'}: ${issue.message}`);

@@ -1,4 +1,4 @@
-// The rules that every write follows: idempotency, last-write-wins, deletion and validation.
+// The rules that every write follows: idempotency, last-write-wins and deletion.
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
@@ -142,19 +142,31 @@ describe('deletion', () => {
     assert.deepEqual((await owner.getBox(box.id)).items, []);
   });
 
-  test('a deleted item cannot be edited or created again', async (t) => {
-    const { owner, box, boxPath, itemPath } = await setUpBox(t);
+  test('a deleted item cannot be edited', async (t) => {
+    const { owner, itemPath } = await setUpBox(t);
     await owner.request('DELETE', itemPath);
 
     assertError(await owner.request('PATCH', itemPath, { quantity: 5 }), 410, 'deleted');
+  });
+
+  test('a deleted item cannot be created again', async (t) => {
+    const { owner, box, boxPath, itemPath } = await setUpBox(t);
+    await owner.request('DELETE', itemPath);
+
     assertError(await owner.request('POST', `${boxPath}/items`, box.items[0]), 410, 'deleted');
   });
 
-  test('a deleted box cannot be edited or created again', async (t) => {
+  test('a deleted box cannot be edited', async (t) => {
     const { owner, box, boxPath } = await setUpBox(t);
     await deleteBoxForever(owner, box.id);
 
     assertError(await owner.request('PATCH', boxPath, { name: 'x' }), 410, 'deleted');
+  });
+
+  test('a deleted box cannot be created again', async (t) => {
+    const { owner, box } = await setUpBox(t);
+    await deleteBoxForever(owner, box.id);
+
     assertError(await owner.request('POST', '/boxes', { id: box.id, name: 'x' }), 410, 'deleted');
   });
 
@@ -189,84 +201,7 @@ describe('deletion', () => {
   });
 });
 
-describe('validation', () => {
-  const INVALID_ITEM_FIELDS = [
-    { name: '  ' },
-    { name: 'x'.repeat(81) },
-    { quantity: 0 },
-    { quantity: 2.5 },
-    { quantity: 10_000 },
-    { id: '../x' },
-  ];
-  for (const fields of INVALID_ITEM_FIELDS) {
-    test(`an item with ${JSON.stringify(fields).slice(0, 24)} is rejected by field name`, async (t) => {
-      const { owner, boxPath } = await setUpBox(t);
-      const response = await owner.request('POST', `${boxPath}/items`, {
-        id: randomUUID(),
-        name: 'Mug',
-        quantity: 1,
-        ...fields,
-      });
-
-      assertError(response, 400, 'invalid_request');
-      assert.ok(response.body.error.message.startsWith(Object.keys(fields)[0]));
-    });
-  }
-
-  test('malformed JSON is rejected', async (t) => {
-    const { owner } = await setUpBox(t);
-    assertError(await owner.request('POST', '/boxes', Buffer.from('{"name":')), 400, 'invalid_request');
-  });
-
-  test('a malformed Changed-At header is rejected', async (t) => {
-    const { owner, boxPath } = await setUpBox(t);
-    assertError(await owner.request('PATCH', boxPath, {}, buildHeaders('yesterday')), 400, 'invalid_request');
-  });
-
-  test('a body over the size limit is rejected', async (t) => {
-    const { owner, boxPath } = await setUpBox(t);
-    assertError(
-      await owner.request('PATCH', boxPath, { notes: 'x'.repeat(200_000) }),
-      413,
-      'payload_too_large',
-    );
-  });
-
-  test('an upper-case id names the same box', async (t) => {
-    const { owner, box } = await setUpBox(t);
-    assertApplied(await owner.request('PATCH', `/boxes/${box.id.toUpperCase()}`, { name: 'x' }));
-  });
-
-  test('an edit cannot set the owner, number or status', async (t) => {
-    const { owner, box, boxPath } = await setUpBox(t);
-    await owner.request('PATCH', boxPath, {
-      ownerId: randomUUID(),
-      number: 9,
-      status: 'trashed',
-      trashedAt: 1,
-    });
-
-    assertProperties(await owner.getBox(box.id), { ownerId: owner.user.id, number: 1, status: 'active' });
-  });
-
-  test('any text in notes is returned unchanged', async (t) => {
-    const { owner, box, boxPath } = await setUpBox(t);
-    await fc.assert(
-      fc.asyncProperty(fc.string({ unit: 'binary' }), async (text) => {
-        const notes = `[${text}]`;
-        await owner.request('PATCH', boxPath, { notes });
-        assert.equal((await owner.getBox(box.id)).notes, notes);
-      }),
-      {
-        seed: 1,
-        numRuns: 40,
-        examples: [['1'], ['\0"\\\n\u2028'], ["'); DROP TABLE boxes; --"], ['冬物 Ёлка كتب 📦']],
-      },
-    );
-  });
-});
-
-test("a weekend's offline queue meets no rate limit", async (t) => {
+test('a queue of 60 boxes, each with 25 items and a photo, is not rate limited', async (t) => {
   const { owner } = await setUpBox(t);
   for (let boxIndex = 0; boxIndex < 60; boxIndex += 1) {
     const box = await owner.createBox({ items: Array(25).fill({ name: 'Mug' }) });

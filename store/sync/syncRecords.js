@@ -1,12 +1,12 @@
-// One pass over the records: push, pull, and report the device's time zone.
+// One pass over the records: report the device's time zone, push and pull.
 import { sendRequest } from '../requests.js';
 import { connectionUpdated } from '../slices/connectionSlice.js';
 import { selectUser } from '../slices/sessionSlice.js';
 import { pullServerChanges } from './pull.js';
 import { pushRecordChanges } from './push.js';
 
-// Reminders are sent at 09:00 in this zone. It is reported once per session and zone, so that two devices in
-// different zones do not overwrite each other on every cycle.
+// The server validates due dates in this zone, so it precedes the push. It is reported once per session and
+// zone, so that two devices in different zones do not overwrite each other on every cycle.
 async function reportTimeZone(session) {
   const timeZone = session.services.clock.getTimeZone();
   if (timeZone === session.reportedTimeZone) return;
@@ -25,9 +25,9 @@ async function reportTimeZone(session) {
 export async function syncRecords(session) {
   session.dispatch(connectionUpdated({ isSyncing: true }));
   try {
+    await reportTimeZone(session);
     let isDrained = false;
     while (!isDrained) isDrained = await pushRecordChanges(session).finally(() => pullServerChanges(session));
-    await reportTimeZone(session);
   } finally {
     session.dispatch(connectionUpdated({ isSyncing: false }));
   }

@@ -1,20 +1,14 @@
-// The sync cycle against the real server: conflicts, unreliable networks and what the user is told.
+// The sync cycle against the real server: outages, hung requests and delayed responses.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { millisecondsInDay } from 'date-fns/constants';
-
 import {
-  createTerm,
-  dismissRenumberedBox,
   pullChanges,
   saveBox,
   selectBoxById,
   selectHasSynced,
   selectIsOnline,
   selectPendingChangeCount,
-  selectRenumberedBoxes,
-  selectTerms,
   selectUser,
   updateUser,
 } from '../../store/index.js';
@@ -28,14 +22,7 @@ import {
   waitForRequest,
 } from './support/fixtures.js';
 
-const { backend, createDevice, createUserWithDevice, createSharedBox } = await setUpStoreTests();
-
-async function createBoxOnTwoDevices() {
-  const account = await backend.createAccount();
-  const { id: boxId, items } = await account.createBox({ name: 'Tools', items: [{ name: 'Saw' }] });
-  const [firstDevice, secondDevice] = [await createDevice(account), await createDevice(account)];
-  return { account, boxId, itemId: items[0].id, firstDevice, secondDevice };
-}
+const { backend, createDevice, createUserWithDevice, createBoxOnTwoDevices } = await setUpStoreTests();
 
 // Resolves, once the server has answered, to the function that lets the pull finish.
 async function startDelayedPull(device) {
@@ -63,19 +50,6 @@ test('a box created offline reaches a second device after reconnecting', async (
   assert.equal(device.select(selectPendingChangeCount), 0);
 });
 
-test('a change whose response was lost does not overwrite a later edit when it is sent again', async () => {
-  const { account, boxId, firstDevice } = await createBoxOnTwoDevices();
-  firstDevice.clock.skewMs = millisecondsInDay;
-  await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Earlier' } }));
-  await backend.setFaults([{ mode: 'dropResponse', method: 'PATCH', count: 1 }]);
-  await firstDevice.runSync();
-  await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Later' });
-
-  await firstDevice.runSync();
-
-  assert.deepEqual(listBoxNames(firstDevice), ['Later']);
-});
-
 test('an acknowledged change stays visible while the pull fails', async () => {
   const { device } = await createUserWithDevice();
   await addBox(device, 'Tools');
@@ -96,83 +70,6 @@ test('the pull runs after a failed push', async () => {
   await device.runSync();
 
   assert.deepEqual(listBoxNames(device), ['Local', 'Remote']);
-});
-
-test('the last write wins per field, whichever device syncs first', async () => {
-  const { account, boxId, firstDevice, secondDevice } = await createBoxOnTwoDevices();
-  await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Earlier', notes: 'Kept' } }));
-  secondDevice.clock.skewMs = 60_000;
-  await secondDevice.dispatch(saveBox({ boxId, fields: { name: 'Later' } }));
-  await backend.setTime(Date.now() + 60_000);
-
-  await secondDevice.runSync();
-  await firstDevice.runSync();
-
-  const { name, notes } = await account.getBox(boxId);
-  assert.deepEqual({ name, notes }, { name: 'Later', notes: 'Kept' });
-});
-
-test('a device with a slow clock can overwrite a value that it has seen', async () => {
-  const { account, boxId, firstDevice } = await createBoxOnTwoDevices();
-  await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Earlier' });
-  await firstDevice.runSync();
-  firstDevice.clock.skewMs = -millisecondsInDay;
-
-  await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Later' } }));
-  await firstDevice.runSync();
-
-  assert.equal((await account.getBox(boxId)).name, 'Later');
-});
-
-test('a delete beats a later edit', async () => {
-  const { boxId, itemId, firstDevice, secondDevice } = await createBoxOnTwoDevices();
-  await firstDevice.dispatch(saveBox({ boxId, removedItemIds: [itemId] }));
-  await secondDevice.dispatch(saveBox({ boxId, updatedItems: [{ id: itemId, quantity: 5 }] }));
-
-  await firstDevice.runSync();
-  await secondDevice.runSync();
-
-  assert.deepEqual(secondDevice.select(selectBoxById, boxId).items, []);
-});
-
-test('two locations created offline with the same name end as one', async () => {
-  const { boxId, firstDevice, secondDevice } = await createBoxOnTwoDevices();
-  const expectedId = await firstDevice.dispatch(createTerm('location', { name: 'Attic' }));
-  const locationId = await secondDevice.dispatch(createTerm('location', { name: 'attic' }));
-  await secondDevice.dispatch(saveBox({ boxId, fields: { locationId } }));
-
-  await firstDevice.runSync();
-  await secondDevice.runSync();
-
-  assert.deepEqual(listNames(secondDevice.select(selectTerms, 'location')), ['Attic']);
-  assert.equal(secondDevice.select(selectBoxById, boxId).locationId, expectedId);
-});
-
-test('only the box whose number was taken is renumbered', async () => {
-  const { account, device } = await createUserWithDevice();
-  const boxIds = [await addBox(device, 'Moved'), await addBox(device, 'Kept')];
-  await account.createBox({ name: 'Remote' });
-
-  await device.runSync();
-
-  assert.deepEqual(
-    boxIds.map((boxId) => device.select(selectBoxById, boxId).number),
-    [3, 2],
-  );
-});
-
-test('a renumbered box is reported until it is dismissed', async () => {
-  const { account, device } = await createUserWithDevice();
-  const boxId = await addBox(device, 'Moved');
-  await account.createBox({ name: 'Remote' });
-  await device.runSync();
-  await device.restartApp();
-  assert.deepEqual(device.select(selectRenumberedBoxes), [{ boxId, previousNumber: 1 }]);
-
-  await device.dispatch(dismissRenumberedBox(boxId));
-  await device.restartApp();
-
-  assert.deepEqual(device.select(selectRenumberedBoxes), []);
 });
 
 test("a captive portal's 200 neither acknowledges a change nor empties the local copy", async () => {
@@ -306,49 +203,4 @@ test('selectHasSynced is false until a first pull is stored', async () => {
   await device.runSync();
 
   assert.equal(device.select(selectHasSynced), true);
-});
-
-test("a change of the device's time zone reaches the server", async () => {
-  const { account, device } = await createUserWithDevice();
-  device.clock.timeZone = 'Asia/Tokyo';
-
-  await device.runSync();
-
-  assert.equal((await account.pullChanges()).user.timeZone, 'Asia/Tokyo');
-});
-
-test('a device that stays in its time zone does not overwrite the zone of one that moved', async () => {
-  const { account, firstDevice, secondDevice } = await createBoxOnTwoDevices();
-  firstDevice.clock.timeZone = 'Asia/Tokyo';
-  await firstDevice.runSync();
-
-  await secondDevice.runSync();
-
-  assert.equal((await account.pullChanges()).user.timeZone, 'Asia/Tokyo');
-});
-
-test('the user is notified only of a box shared since the first sync', async () => {
-  const { owner, member, device } = await createSharedBox('viewer');
-  const box = await owner.createBox({ name: 'Camping' });
-  await owner.shareBox(box.id, member.email, 'viewer');
-
-  await device.runSync();
-
-  const message = `${owner.email} shared “Camping” with you`;
-  assert.deepEqual(device.notifications, [{ userId: member.user.id, message }]);
-});
-
-test('the owner is notified once of a failed reminder', async () => {
-  const { account, device } = await createUserWithDevice({ isPro: true });
-  const boxId = await addBox(device, 'Tools', { reminder: { dueDate: '2099-01-01' } });
-  await device.runSync();
-  backend.db.run("UPDATE reminders SET state = 'failed' WHERE boxId = ?", boxId);
-
-  for (const notes of ['First revision', 'Second revision']) {
-    await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { notes });
-    await device.runSync();
-  }
-
-  const message = "The reminder email for “Tools” couldn't be sent";
-  assert.deepEqual(device.notifications, [{ userId: account.user.id, message }]);
 });

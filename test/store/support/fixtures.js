@@ -45,7 +45,14 @@ export async function setUpStoreTests() {
     return { owner, member, boxId, device: await createDevice(member) };
   }
 
-  return { backend, createDevice, createUserWithDevice, createSharedBox };
+  async function createBoxOnTwoDevices() {
+    const account = await backend.createAccount();
+    const { id: boxId, items } = await account.createBox({ name: 'Tools', items: [{ name: 'Saw' }] });
+    const [firstDevice, secondDevice] = [await createDevice(account), await createDevice(account)];
+    return { account, boxId, itemId: items[0].id, firstDevice, secondDevice };
+  }
+
+  return { backend, createDevice, createUserWithDevice, createSharedBox, createBoxOnTwoDevices };
 }
 
 export const createItem = (name, fields) => ({ id: randomUUID(), name, quantity: 1, ...fields });

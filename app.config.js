@@ -2,6 +2,9 @@
 const BRAND_COLOR = '#006EE6';
 const CAMERA_PERMISSION = 'Underlid uses the camera to scan box labels and to photograph what is inside.';
 
+// Both stores require a higher number for each upload.
+const BUILD_NUMBER = 1;
+
 export default {
   name: 'Underlid',
   slug: 'underlid',
@@ -12,7 +15,9 @@ export default {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'app.underlid',
+    buildNumber: String(BUILD_NUMBER),
     usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
     infoPlist: {
       NSLocalNetworkUsageDescription:
         'Underlid syncs your boxes with a server that may be on your home network.',
@@ -20,6 +25,10 @@ export default {
   },
   android: {
     package: 'app.underlid',
+    versionCode: BUILD_NUMBER,
+    // A restored backup would hold the session token, and replay a stale queue over newer edits.
+    allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/logo.png',
       monochromeImage: './assets/logo.png',
@@ -30,6 +39,8 @@ export default {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-apple-authentication',
+    // iOS terminates an app at launch that was built with Xcode 27 and has no scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-camera',
       { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false },
@@ -51,6 +62,7 @@ export default {
         dark: { backgroundColor: '#000000' },
       },
     ],
+    './plugins/withApiUrlValidation.cjs',
     './plugins/withAsyncStorageSize.cjs',
   ],
   extra: { apiUrl: process.env.API_URL },

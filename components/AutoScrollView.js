@@ -1,5 +1,5 @@
-// The scrolling body of a form above a StickyFooter. It scrolls its ScrollTarget descendants into view, and keeps
-// the focused one in view when the keyboard shrinks the viewport.
+// A ScrollView that scrolls its ScrollTarget descendants into view, and keeps the focused one in view when the
+// keyboard shrinks the viewport.
 import { useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { GUTTER } from '../constants/Metrics';
 import { AutoScrollContext } from '../contexts/AutoScrollContext';
 import { getRevealOffset } from '../utils/getRevealOffset';
 
-export default function AutoScrollView({ contentStyle, children }) {
+export default function AutoScrollView({ contentStyle, children, ...scrollViewProps }) {
   const scrollViewRef = useRef(null);
   const contentViewRef = useRef(null);
   const focusedViewRef = useRef(null);
@@ -47,6 +47,7 @@ export default function AutoScrollView({ contentStyle, children }) {
         scrollEventThrottle={16}
         onLayout={handleLayout}
         onScroll={handleScroll}
+        {...scrollViewProps}
       >
         <View ref={contentViewRef} collapsable={false} style={[styles.content, contentStyle]}>
           {children}

@@ -1,22 +1,24 @@
 // The scrolling body of a screen. `bottomInset` is the covered height below it: the home bar by default.
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP, GUTTER } from '../constants/Metrics';
+import AutoScrollView from './AutoScrollView';
 
-export default function ScreenScrollView({ bottomInset, contentContainerStyle, ...scrollViewProps }) {
+export default function ScreenScrollView({ bottomInset, contentStyle, ...scrollViewProps }) {
   const insets = useSafeAreaInsets();
   const paddingBottom = GUTTER + (bottomInset ?? insets.bottom);
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom }, contentContainerStyle]}
+    <AutoScrollView
+      contentContainerStyle={styles.container}
+      contentStyle={[styles.content, { paddingBottom }, contentStyle]}
       {...scrollViewProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: GUTTER, gap: CARD_GAP },
+  container: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: CARD_GAP },
 });

@@ -1,15 +1,15 @@
 // A bar below a screen's scrolling body that holds its main button.
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER } from '../constants/Metrics';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { usePalette } from '../hooks/usePalette';
 
 const VERTICAL_PADDING = 12;
 
 export default function StickyFooter({ style, children }) {
   const palette = usePalette();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, VERTICAL_PADDING);
+  const paddingBottom = Math.max(useBottomInset(), VERTICAL_PADDING);
 
   return (
     <View

@@ -1,40 +1,41 @@
 // A labelled text input with its error below, an optional leading `icon` and an optional `trailing` control.
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+// It belongs inside an AutoScrollView, which keeps it above the keyboard while it is focused.
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CONTROL_HEIGHT, RADIUS } from '../constants/Metrics';
+import { useAutoFocus } from '../hooks/useAutoFocus';
+import { useInputFocus } from '../hooks/useInputFocus';
 import { usePalette } from '../hooks/usePalette';
 import AppText from './AppText';
 import BaseTextInput from './BaseTextInput';
 import FieldError from './FieldError';
 import Icon from './Icon';
+import ScrollTarget from './ScrollTarget';
+
+// The fraction of the window's height past which text scrolls inside the input, so the caret stays above the keyboard.
+const MAX_HEIGHT_RATIO = 0.2;
 
 export default function TextField({
+  ref,
   label,
   error,
   icon,
   trailing,
+  autoFocus = false,
   paletteOverrides,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
   const palette = { ...usePalette(), ...paletteOverrides };
-  const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
+  const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
+  const inputRef = useRef(null);
+  const nativeAutoFocus = useAutoFocus(inputRef, autoFocus);
+  const { isFocused, focusHandlers } = useInputFocus();
+  useImperativeHandle(ref, () => inputRef.current);
 
   return (
-    <View style={[styles.field, style]}>
+    <ScrollTarget isFocused={isFocused} style={[styles.field, style]}>
       <AppText variant="label">{label}</AppText>
       <View
         style={[
@@ -46,16 +47,17 @@ export default function TextField({
       >
         {icon && <Icon name={icon} size={20} color="idleIcon" style={styles.icon} />}
         <BaseTextInput
+          ref={inputRef}
           aria-label={label}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          autoFocus={nativeAutoFocus}
+          style={[styles.input, inputProps.multiline && [styles.multilineInput, { maxHeight }]]}
+          {...focusHandlers}
           {...inputProps}
         />
         {trailing}
       </View>
       <FieldError message={error} />
-    </View>
+    </ScrollTarget>
   );
 }
 

@@ -1,7 +1,7 @@
 // Tracks whether one of the inputs that receive `focusHandlers` has the focus.
 import { useState } from 'react';
 
-export function useInputFocus(onFocus) {
+export function useInputFocus(onFocus, onBlur) {
   const [isFocused, setIsFocused] = useState(false);
 
   const focusHandlers = {
@@ -9,7 +9,10 @@ export function useInputFocus(onFocus) {
       setIsFocused(true);
       onFocus?.();
     },
-    onBlur: () => setIsFocused(false),
+    onBlur() {
+      setIsFocused(false);
+      onBlur?.();
+    },
   };
   return { isFocused, focusHandlers };
 }

@@ -33,7 +33,7 @@ export default function AccountScreen() {
       <TabHeader title={strings.common.tabs.settings}>
         <OfflineIndicator />
       </TabHeader>
-      <ScreenScrollView bottomInset={tabBarInset} contentContainerStyle={styles.content}>
+      <ScreenScrollView bottomInset={tabBarInset} contentStyle={styles.content}>
         <ProfileCard user={user} />
         <AccountNotices />
         {!user.isPro && <UpgradeBanner />}

@@ -62,7 +62,7 @@ test.each([
 test('a press outside the dialog keeps the typed name', () => {
   pressButton('New tag');
   typeName('Fragile');
-  pressButton('Close');
+  fireEvent.press(screen.getByTestId('dialog-scrim', { includeHiddenElements: true }));
   pressButton('New tag');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fragile');
 });

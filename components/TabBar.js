@@ -1,5 +1,5 @@
 // The tab bar, which floats over the tab screens on every platform.
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TAB_BAR_HEIGHT } from '../constants/Metrics';
@@ -10,6 +10,11 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const ICONS_BY_ROUTE = { index: 'cube', scan: 'qr-code', search: 'search', settings: 'settings' };
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+function describeTab(index, tabCount) {
+  return Platform.OS === 'ios' ? strings.common.formatTabPosition(index + 1, tabCount) : undefined;
+}
 
 export default function TabBar({ state, navigation }) {
   const palette = usePalette();
@@ -34,6 +39,7 @@ export default function TabBar({ state, navigation }) {
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            aria-valuetext={describeTab(index, state.routes.length)}
             onPress={() => selectTab(route)}
             style={styles.tab}
           >

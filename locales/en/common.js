@@ -19,6 +19,7 @@ export default {
   undo: 'Undo',
   photoUnavailable: 'This photo is not on your phone yet',
   tabs: { index: 'Boxes', scan: 'Scan', search: 'Search', settings: 'Settings' },
+  formatTabPosition: (number, count) => `tab, ${number} of ${count}`,
   formatBoxNumber: (number) => `#${number}`,
   formatItemCount: (count) => (count === 1 ? '1 item' : `${count} items`),
   formatBoxCount: (count) => (count === 1 ? '1 box' : `${count} boxes`),

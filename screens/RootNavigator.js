@@ -9,14 +9,18 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useDispatch, useSelector } from 'react-redux';
 
+import NavigationTheme from '../components/NavigationTheme';
 import Toast from '../components/Toast';
 import { useLabelLinks } from '../hooks/useLabelLinks';
-import { usePalette } from '../hooks/usePalette';
 import { strings } from '../locales';
 import { initializeStore, selectSessionStatus } from '../store';
 import FailureScreen from './FailureScreen';
+
+// The default on iOS and Android. Without it, a browser keeps inactive tabs drawn and focusable behind the active one.
+enableScreens();
 
 const FONT_SOURCES = {
   Inter_400Regular,
@@ -28,7 +32,6 @@ const FONT_SOURCES = {
 
 export default function RootNavigator() {
   const dispatch = useDispatch();
-  const palette = usePalette();
   const sessionStatus = useSelector(selectSessionStatus);
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isReady = sessionStatus !== 'loading' && (areFontsLoaded || fontError !== null);
@@ -45,9 +48,9 @@ export default function RootNavigator() {
   }
 
   return (
-    <>
+    <NavigationTheme>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+      <Stack screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={sessionStatus === 'signedIn'}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="box/new" />
@@ -69,6 +72,6 @@ export default function RootNavigator() {
         </Stack.Protected>
       </Stack>
       <Toast />
-    </>
+    </NavigationTheme>
   );
 }

@@ -9,7 +9,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { usePalette } from '../hooks/usePalette';
 import { useTabBarInset } from '../hooks/useTabBarInset';
 import { strings } from '../locales';
-import { clearToast, selectToast } from '../store/toastSlice';
+import { clearToast, selectToast } from '../store/slices/toastSlice';
 import AppText from './AppText';
 import Button from './Button';
 import IconButton from './IconButton';

@@ -1,7 +1,7 @@
 // Pure replay of pending changes over the last server copy of a box or a term.
 import { formatQrPayload } from './qrPayload.js';
 
-/** A rejected change stays in the queue, unsent, until the user retries or discards it. */
+/** A rejected change stays in the queue and is not sent until the user retries or discards it. */
 export function isRejected(change) {
   return change.errorCode !== null;
 }

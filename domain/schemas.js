@@ -27,9 +27,9 @@ function createNoteSchema(maxLength) {
     .optional();
 }
 
+const nameSchema = z.string().overwrite(normalizeLine).min(1).max(MAX_NAME_LENGTH);
+
 export const idSchema = z.string().toLowerCase().pipe(z.guid());
-export const nameSchema = z.string().overwrite(normalizeLine).min(1).max(MAX_NAME_LENGTH);
-export const quantitySchema = z.int().min(MIN_QUANTITY).max(MAX_QUANTITY);
 export const passwordSchema = z.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 
 export const emailSchema = z
@@ -53,11 +53,15 @@ export const boxFieldsSchema = z.object({
   notes: createNoteSchema(MAX_BOX_NOTES_LENGTH),
 });
 
+export const boxUpdateSchema = boxFieldsSchema.partial();
+
 export const itemFieldsSchema = z.object({
   name: nameSchema,
-  quantity: quantitySchema,
+  quantity: z.int().min(MIN_QUANTITY).max(MAX_QUANTITY),
   note: createNoteSchema(MAX_ITEM_NOTE_LENGTH),
 });
+
+export const itemUpdateSchema = itemFieldsSchema.partial();
 
 export const newItemSchema = itemFieldsSchema.extend({
   id: idSchema,
@@ -73,6 +77,8 @@ export const termFieldsSchema = z.object({
     .regex(/^#[0-9A-F]{6}$/)
     .optional(),
 });
+
+export const termUpdateSchema = termFieldsSchema.partial();
 
 export const reminderSchema = z.object({
   dueDate: z.iso.date(),

@@ -2,7 +2,7 @@
 import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 
-import { setToast } from '../store/toastSlice';
+import { setToast } from '../store/slices/toastSlice';
 import { getErrorMessage } from '../utils/getErrorMessage';
 
 /** `showToast` takes `{ title, message?, tone?, icon?, action?: { label, onPress } }`. */

@@ -43,8 +43,9 @@ export function readModelSettings(environment) {
 export function readSettings(environment) {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value);
   const { data: variables, error } = environmentSchema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (error)
+  if (error) {
     throw new UsageError(error.issues.map((issue) => `${issue.path[0]} ${issue.message}`).join('\n'));
+  }
 
   return {
     ...readDataPaths(environment),

@@ -10,7 +10,7 @@ import { preferencesSlice } from './slices/preferencesSlice.js';
 import { queueSlice } from './slices/queueSlice.js';
 import { serverCopySlice } from './slices/serverCopySlice.js';
 import { sessionSlice } from './slices/sessionSlice.js';
-import { toastReducer } from './toastSlice.js';
+import { toastSlice } from './slices/toastSlice.js';
 
 const reducer = combineSlices(
   connectionSlice,
@@ -20,11 +20,11 @@ const reducer = combineSlices(
   queueSlice,
   serverCopySlice,
   sessionSlice,
-  { toast: toastReducer },
+  toastSlice,
 );
 
 export function createStore(services) {
-  // What thunks share that is not serializable state. `runExclusive` orders all device storage access.
+  // Non-serializable state that thunks share. `runExclusive` orders all device storage access.
   const runtime = {
     persistence: createPersistence(services.deviceStorage),
     runExclusive: createMutex(),

@@ -1,14 +1,17 @@
 // Validates the argument of `saveBox` and converts it to change descriptions.
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENTS_PER_BOX } from '../domain/limits.js';
-import { boxFieldsSchema, itemFieldsSchema, newItemSchema, reminderSchema } from '../domain/schemas.js';
+import {
+  boxFieldsSchema,
+  boxUpdateSchema,
+  itemUpdateSchema,
+  newItemSchema,
+  reminderSchema,
+} from '../domain/schemas.js';
 import { ApiError } from '../services/ApiError.js';
 import { selectBoxById, selectHasProForBox, selectHighestBoxNumber } from './inventorySelectors.js';
 import { describeBoxChange } from './queue.js';
 import { selectUser } from './slices/sessionSlice.js';
 import { assertPermission, parseFields } from './validation.js';
-
-const boxUpdateSchema = boxFieldsSchema.partial();
-const itemUpdateSchema = itemFieldsSchema.partial();
 
 const COLLECTIONS = { item: 'items', photo: 'photos', attachment: 'attachments' };
 
@@ -45,8 +48,9 @@ function describeUpdate(box, entity, id, payload) {
 }
 
 function assertPro(state, box) {
-  if (!selectHasProForBox(state, box.id))
+  if (!selectHasProForBox(state, box.id)) {
     throw new ApiError('pro_required', `Owner of box ${box.id} lacks Pro`);
+  }
 }
 
 function describeItemChanges(box, { addedItems = [], updatedItems = [], removedItemIds }) {

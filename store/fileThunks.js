@@ -2,7 +2,8 @@
 import { SCAN_TIMEOUT_MS } from '../domain/limits.js';
 import { ApiError } from '../services/ApiError.js';
 import { createSessionThunk } from './createSessionThunk.js';
-import { createFileForm, downloadFile, getLocalUri, getStoredName, PHOTO_MIME_TYPE } from './files.js';
+import { getLocalUri, getStoredName } from './files.js';
+import { createFileForm, downloadFile, PHOTO_MIME_TYPE } from './fileTransfer.js';
 import { sendRequest } from './requests.js';
 
 async function findLocalUri(session, file) {

@@ -1,4 +1,5 @@
-// The store's public interface: everything that screens and hooks import.
+// The store's shared interface. Thunks that serve one feature are imported from their own files.
+export { deleteAccount, signIn, signOut, signUp } from './accountThunks.js';
 export { deleteBox, restoreBox, saveBox, setFavorite, trashBox } from './boxThunks.js';
 export { createStore } from './createStore.js';
 export { deleteDraft, saveDraft } from './draftThunks.js';
@@ -20,16 +21,7 @@ export {
 } from './offlineDownloadThunks.js';
 export { setLabelFormatId, setSortMode } from './preferenceThunks.js';
 export { requestApi } from './requests.js';
-export {
-  deleteAccount,
-  disposeStore,
-  initializeStore,
-  signIn,
-  signOut,
-  signUp,
-  startSession,
-  updateUser,
-} from './sessionThunks.js';
+export { startSession, updateUser } from './sessionThunks.js';
 export { selectIsOnline, selectIsSyncing } from './slices/connectionSlice.js';
 export { selectDraft, selectDrafts } from './slices/draftsSlice.js';
 export { selectOfflineCachedAt, selectOfflineDownload } from './slices/offlineDownloadSlice.js';
@@ -42,6 +34,7 @@ export {
   selectSessionStatus,
   selectUser,
 } from './slices/sessionSlice.js';
+export { disposeStore, initializeStore } from './startupThunks.js';
 export {
   discardRejectedChange,
   dismissRenumberedBox,

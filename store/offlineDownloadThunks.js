@@ -1,7 +1,8 @@
 // "Download for offline": fetches every photo and attachment that is not on the device yet.
 import notifications from '../locales/en/notifications.js';
 import { createSessionThunk } from './createSessionThunk.js';
-import { downloadFile, selectServerFilesById } from './files.js';
+import { selectServerFilesById } from './files.js';
+import { downloadFile } from './fileTransfer.js';
 import {
   offlineDownloadCompleted,
   offlineDownloadUpdated,

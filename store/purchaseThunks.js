@@ -1,8 +1,9 @@
 // Buying and restoring Pro. The app store issues a receipt, and only the server grants Pro for it.
 import { ApiError } from '../services/ApiError.js';
-import { requestApi, updateUser } from './index.js';
+import { requestApi } from './requests.js';
+import { updateUser } from './sessionThunks.js';
 
-// Nobody is charged while the server cannot record the purchase.
+// The health check prevents a charge while the server is unreachable.
 async function requestReceipt(dispatch, callBilling) {
   await dispatch(requestApi({ method: 'GET', url: '/health' }));
   try {

@@ -9,7 +9,7 @@ import {
 } from './slices/queueSlice.js';
 import { selectCheckpoint, selectServerBoxesById } from './slices/serverCopySlice.js';
 
-// Later than every write that this device has seen or queued, whatever its clock says. The revision of a box
+// Later than every write that this device has seen or queued, regardless of clock skew. The revision of a box
 // exceeds the cursor only after an interrupted pull.
 function getNextTimestamp(state, clock, boxId) {
   const { cursor = 0, serverOffsetMs = 0 } = selectCheckpoint(state) ?? {};
@@ -18,7 +18,7 @@ function getNextTimestamp(state, clock, boxId) {
   return Math.max(clock.now() + serverOffsetMs, cursor + 1, boxRevision + 1, lastTimestamp + 1);
 }
 
-/** Returns the description of a change to `box` or its contents. The name outlives access to the box. */
+/** Describes a change to `box` or its contents. `boxName` is displayed if the box becomes inaccessible. */
 export function describeBoxChange(box, entity, op, entityId, payload = {}) {
   return { entity, entityId, boxId: box.id, boxName: box.name, op, payload };
 }

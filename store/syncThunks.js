@@ -1,7 +1,7 @@
 // Sync actions that screens start.
 import { isBoxCreation, isRejected, isUpload } from '../domain/applyChange.js';
 import { createSessionThunk } from './createSessionThunk.js';
-import { releaseFiles } from './files.js';
+import { releaseFiles } from './fileCleanup.js';
 import { removeChanges, updateChanges } from './queue.js';
 import { renumberedBoxDismissed } from './slices/serverCopySlice.js';
 import { pullServerChanges } from './sync/pull.js';

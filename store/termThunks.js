@@ -1,13 +1,11 @@
 // Local-first writes to the user's categories, locations and tags.
-import { termFieldsSchema } from '../domain/schemas.js';
+import { termFieldsSchema, termUpdateSchema } from '../domain/schemas.js';
 import { getTermKey } from '../domain/terms.js';
 import { ApiError } from '../services/ApiError.js';
 import { createSessionThunk } from './createSessionThunk.js';
 import { selectTermById, selectTerms } from './inventorySelectors.js';
 import { describeTermChange, enqueueChanges } from './queue.js';
 import { parseFields } from './validation.js';
-
-const termUpdateSchema = termFieldsSchema.partial();
 
 function findTermByName(state, kind, name) {
   const key = getTermKey(name);

@@ -29,8 +29,9 @@ async function writeBackup(source, outputPaths) {
   await source.db.writeSnapshot(outputPaths.databasePath);
   const output = { ...outputPaths, db: openDatabase(outputPaths.databasePath) };
   for (const table of Object.keys(MEDIA_DIRECTORIES_BY_TABLE)) {
-    for (const id of output.db.getValues(`SELECT id FROM ${table}`))
+    for (const id of output.db.getValues(`SELECT id FROM ${table}`)) {
       copyRecordFiles({ table, id }, source, output);
+    }
   }
   output.db.close();
 }

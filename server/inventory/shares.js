@@ -12,8 +12,9 @@ import { setBoxRevisions } from './revisions.js';
 function reserveInvitationMail(db, { user, now }, inviteeEmail) {
   db.run('DELETE FROM invitationMails WHERE sentAt <= ?', now - millisecondsInDay);
   const recentEmails = db.getValues('SELECT inviteeEmail FROM invitationMails WHERE ownerId = ?', user.id);
-  if (recentEmails.includes(inviteeEmail) || recentEmails.length >= MAX_INVITATION_MAILS_PER_DAY)
+  if (recentEmails.includes(inviteeEmail) || recentEmails.length >= MAX_INVITATION_MAILS_PER_DAY) {
     return false;
+  }
 
   db.run(
     'INSERT INTO invitationMails (ownerId, inviteeEmail, sentAt) VALUES (?, ?, ?)',

@@ -75,8 +75,9 @@ export function updateTerm(db, { user, revision, changedAt }, { kind, id }, fiel
   const { name } = mergeFields(db, { table: 'terms', id: term.id, fields, changedAt });
   if (name !== undefined) {
     const existingId = findTermIdByName(db, user, { kind, name });
-    if (existingId && existingId !== term.id)
+    if (existingId && existingId !== term.id) {
       throw new HttpError('name_taken', `name is used by ${kind} ${existingId}`);
+    }
     db.run('UPDATE terms SET nameKey = ? WHERE id = ?', getTermKey(name), term.id);
   }
   setBoxRevisions(db, findReferencingBoxIds(db, term), revision);

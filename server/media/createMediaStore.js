@@ -13,8 +13,9 @@ export function createMediaStore({ db, mediaDirectory }) {
   function unlinkDeletedFiles() {
     const relativePaths = db.getValues('SELECT path FROM deletedFiles');
     if (relativePaths.length === 0) return;
-    for (const relativePath of relativePaths)
+    for (const relativePath of relativePaths) {
       rmSync(path.join(mediaDirectory, relativePath), { force: true });
+    }
     db.run('DELETE FROM deletedFiles');
   }
 
@@ -36,7 +37,7 @@ export function createMediaStore({ db, mediaDirectory }) {
     }
   }
 
-  // Removes what a crash may have left behind.
+  // Completes any cleanup that a crash interrupted.
   rmSync(temporaryDirectory, { recursive: true, force: true });
   unlinkDeletedFiles();
 

@@ -45,10 +45,7 @@ export async function validateImage(buffer) {
     throw new HttpError('unsupported_image', `file is ${description}; expected JPEG, PNG or WebP`);
   }
 
-  const metadata = await sharp(buffer, {
-    limitInputPixels: false,
-    failOn: 'truncated',
-  })
+  const metadata = await sharp(buffer, { limitInputPixels: false, failOn: 'truncated' })
     .metadata()
     .catch((error) => {
       throw createDecodeError(error);

@@ -1,8 +1,8 @@
 // One run of the reminder job: mails each reminder whose due date has reached 09:00 for its owner.
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
-import { buildReminderMail } from '../mail/messages.js';
 import { advanceRevision, setBoxRevisions } from '../inventory/revisions.js';
+import { buildReminderMail } from '../mail/messages.js';
 import { getLocalTime } from './localTime.js';
 
 const SEND_HOUR = 9;

@@ -4,8 +4,9 @@ import { z } from 'zod';
 
 import {
   boxFieldsSchema,
+  boxUpdateSchema,
   idSchema,
-  itemFieldsSchema,
+  itemUpdateSchema,
   newItemSchema,
   reminderSchema,
 } from '../../domain/schemas.js';
@@ -21,8 +22,6 @@ const newBoxSchema = boxFieldsSchema.extend({
   number: z.int32().min(1).optional(),
   highestNumber: z.int32().min(0).optional(),
 });
-const boxUpdateSchema = boxFieldsSchema.partial();
-const itemUpdateSchema = itemFieldsSchema.partial();
 
 export function createBoxRoutes(context) {
   const { db } = context;

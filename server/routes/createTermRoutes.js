@@ -1,14 +1,13 @@
 // Write routes for /categories, /locations and /tags.
 import { Router } from 'express';
 
-import { idSchema, termFieldsSchema } from '../../domain/schemas.js';
+import { idSchema, termFieldsSchema, termUpdateSchema } from '../../domain/schemas.js';
 import { TERM_COLLECTIONS } from '../../domain/terms.js';
 import { createChangeHandler } from '../http/changeRequests.js';
 import { parseInput } from '../http/parseInput.js';
 import { createTerm, deleteTerm, updateTerm } from '../inventory/terms.js';
 
 const newTermSchema = termFieldsSchema.extend({ id: idSchema });
-const termUpdateSchema = termFieldsSchema.partial();
 
 export function createTermRoutes(context) {
   const { db } = context;

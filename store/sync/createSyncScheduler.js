@@ -46,7 +46,7 @@ export function createSyncScheduler(session) {
   const runRecordPass = createPass('records', syncRecords);
   const runUploadPass = createPass('uploads', uploadPendingFiles);
 
-  async function uploadAndPull() {
+  async function syncFiles() {
     const isUploaded = await runUploadPass();
     if (session.signal.aborted) return false;
     const isPulled = selectAcknowledgedIds(session.getState()).length === 0 || (await runRecordPass());
@@ -57,7 +57,7 @@ export function createSyncScheduler(session) {
   async function runCycle({ shouldAwaitUploads = true } = {}) {
     abortCancelledUpload(session);
     if (!(await runRecordPass())) return false;
-    const uploadResult = uploadAndPull();
+    const uploadResult = syncFiles();
     return shouldAwaitUploads ? uploadResult : true;
   }
 

@@ -27,6 +27,7 @@ function markFilesUploaded(box) {
 }
 
 export function diffBoxes(boxesById, { boxes, boxRevisions }) {
+  // Comparing revisions first avoids serializing a box that is known to have changed.
   const isChanged = (box) =>
     box.revision !== boxesById[box.id]?.revision || !isEqualJson(box, boxesById[box.id]);
   return {

@@ -13,8 +13,9 @@ export function notifyOfPulledBoxes({ services, userId }, previousBoxesById, cha
 
   const hasFailedReminder = (box) => box?.role === 'owner' && box.reminder?.state === 'failed';
   for (const box of changedBoxes.filter(hasFailedReminder)) {
-    if (!hasFailedReminder(previousBoxesById[box.id]))
+    if (!hasFailedReminder(previousBoxesById[box.id])) {
       services.notify(userId, messages.reminderFailed(box.name));
+    }
   }
 }
 

@@ -1,7 +1,8 @@
 // Fetches the server's changes and stores them as the new server copy.
 import { isUpload } from '../../domain/applyChange.js';
 import { ApiError } from '../../services/ApiError.js';
-import { listBoxFiles, releaseFiles } from '../files.js';
+import { releaseFiles } from '../fileCleanup.js';
+import { listBoxFiles } from '../files.js';
 import { replayBoxChanges, replayTermChanges, selectAuthor } from '../inventorySelectors.js';
 import { sendRequest } from '../requests.js';
 import { selectAcknowledgedIds, selectChanges } from '../slices/queueSlice.js';
@@ -58,16 +59,13 @@ async function storeInventory(session, { response, receivedAt }, confirmedState)
   const boxesById = selectServerBoxesById(state);
   const { settledChanges, unsettledChanges } = confirmedState;
   const cancelledUploads = findCancelledUploads(unsettledChanges, settledChanges);
-  const movedChangeIds = await recoverLostBoxes(session, { ...confirmedState, response });
+  const requeuedChanges = await recoverLostBoxes(session, { ...confirmedState, response });
 
   const update = {
     boxDiff: diffBoxes(boxesById, response),
     termDiff: diffTerms(selectServerTermsById(state), response),
     renumberedBoxes: findRenumberedBoxes(boxesById, selectChanges(state), response),
-    settledChangeIds: [
-      ...[...cancelledUploads, ...settledChanges].map((change) => change.id),
-      ...movedChangeIds,
-    ],
+    settledChangeIds: [...cancelledUploads, ...settledChanges, ...requeuedChanges].map((change) => change.id),
     checkpoint: getNextCheckpoint(selectCheckpoint(state), response, receivedAt),
   };
   await session.storage.writePull(update);

@@ -49,7 +49,7 @@ function describeLostBox(box, storedNames) {
 
 /**
  * Compares what the server had confirmed (`boxesById`, `termsById`) with `response`. The `unsettledChanges` of a
- * lost box are queued again after its recovery; resolves to their previous ids, which the caller removes.
+ * lost box are queued again after its recovery; resolves to their originals, which the caller removes.
  */
 export async function recoverLostBoxes(session, { boxesById, termsById, unsettledChanges, response }) {
   const lostBoxes = findLostBoxes(boxesById, response);
@@ -58,7 +58,7 @@ export async function recoverLostBoxes(session, { boxesById, termsById, unsettle
   const storedNames = new Set((await session.services.fileStorage.describeFiles(session.userId)).names);
   const serverBoxes = new Map(response.boxes.map((box) => [box.id, box]));
   const lostBoxIds = new Set(lostBoxes.map((box) => box.id));
-  const movedChanges = unsettledChanges.filter((change) => lostBoxIds.has(change.boxId));
+  const requeuedChanges = unsettledChanges.filter((change) => lostBoxIds.has(change.boxId));
 
   await appendChanges(session, [
     ...describeLostTerms(lostBoxes, termsById, response),
@@ -67,7 +67,7 @@ export async function recoverLostBoxes(session, { boxesById, termsById, unsettle
         ? describeLostContents(box, serverBoxes.get(box.id), storedNames)
         : describeLostBox(box, storedNames),
     ),
-    ...movedChanges,
+    ...requeuedChanges,
   ]);
-  return movedChanges.map((change) => change.id);
+  return requeuedChanges;
 }

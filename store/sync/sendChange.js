@@ -27,8 +27,9 @@ export async function rejectChange(session, change, errorCode) {
 }
 
 async function handleFailure(session, change, error) {
-  if (change.op === 'delete' && error.code === 'deleted')
+  if (change.op === 'delete' && error.code === 'deleted') {
     return session.dispatch(changeAcknowledged(change.id));
+  }
   if (isPermanentError(error)) return rejectChange(session, change, error.code);
 
   if (error.status === 500 && !isConnectionError(error)) {

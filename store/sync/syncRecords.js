@@ -27,7 +27,13 @@ export async function syncRecords(session) {
   try {
     await reportTimeZone(session);
     let isDrained = false;
-    while (!isDrained) isDrained = await pushRecordChanges(session).finally(() => pullServerChanges(session));
+    while (!isDrained) {
+      try {
+        isDrained = await pushRecordChanges(session);
+      } finally {
+        await pullServerChanges(session);
+      }
+    }
   } finally {
     session.dispatch(connectionUpdated({ isSyncing: false }));
   }

@@ -2,7 +2,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { isRejected, isUpload } from '../../domain/applyChange.js';
-import { createFileForm, getLocalUri, PHOTO_MIME_TYPE } from '../files.js';
+import { getLocalUri } from '../files.js';
+import { createFileForm, PHOTO_MIME_TYPE } from '../fileTransfer.js';
 import { selectChanges, selectPendingChanges } from '../slices/queueSlice.js';
 import { rejectChange, sendChange } from './sendChange.js';
 
@@ -26,7 +27,8 @@ const selectCancelledUploadIds = createSelector(
   (changes) => new Set(findCancelledUploads(changes, changes).map((change) => change.id)),
 );
 
-// An upload waits for the earlier record changes of its box, such as its creation or a removal that makes room.
+// An upload waits for the earlier record changes of its box, such as its creation, or a deletion that keeps
+// the box within MAX_ATTACHMENTS_PER_BOX.
 function listReadyUploads(state) {
   const cancelledIds = selectCancelledUploadIds(state);
   const blockedBoxIds = new Set();
@@ -38,7 +40,7 @@ function listReadyUploads(state) {
   return readyUploads;
 }
 
-// Fewest failures first, so that a file that never gets through does not block the others.
+// Fewest failures first, so that an upload that always fails does not block the others.
 function findNextUpload(session) {
   const getFailureCount = (change) => session.uploadFailureCounts.get(change.id) ?? 0;
   const uploads = listReadyUploads(session.getState());

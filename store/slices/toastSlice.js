@@ -1,9 +1,9 @@
 // The toast that is currently visible, or null.
 import { createSlice, nanoid } from '@reduxjs/toolkit';
 
-import { sessionEnded } from './slices/sessionSlice.js';
+import { sessionEnded } from './sessionSlice.js';
 
-const toastSlice = createSlice({
+export const toastSlice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
@@ -14,11 +14,10 @@ const toastSlice = createSlice({
     clearToast: () => null,
   },
   extraReducers: (builder) => builder.addCase(sessionEnded, () => null),
+  selectors: {
+    selectToast: (state) => state,
+  },
 });
 
-export const toastReducer = toastSlice.reducer;
 export const { setToast, clearToast } = toastSlice.actions;
-
-export function selectToast(state) {
-  return state.toast;
-}
+export const { selectToast } = toastSlice.selectors;

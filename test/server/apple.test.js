@@ -36,13 +36,13 @@ test('a later sign-in is identified by subject, not by email', async (t) => {
   assert.equal((await signIn({ email: undefined })).body.user.id, body.user.id);
 });
 
-test('an account with the same verified address is joined', async (t) => {
+test('an account with the same verified address is linked', async (t) => {
   const { backend, signIn } = await setUpApple(t);
   const account = await backend.createAccount({ email: CLAIMS.email });
   assert.equal((await signIn()).body.user.id, account.user.id);
 });
 
-test('an account with the same unverified address is not joined', async (t) => {
+test('an account with the same unverified address is not linked', async (t) => {
   const { backend, signIn } = await setUpApple(t);
   await backend.createAccount({ email: CLAIMS.email, isEmailVerified: false });
   assertError(await signIn(), 409, 'email_taken');

@@ -36,8 +36,9 @@ test('a file keeps its name, type and bytes', async (t) => {
 
 test('two files with the same name are both kept', async (t) => {
   const fixture = await setUpBox(t);
-  for (const text of ['first', 'second'])
+  for (const text of ['first', 'second']) {
     await uploadAttachment(fixture.owner, fixture.box.id, { buffer: Buffer.from(text) });
+  }
 
   assert.deepEqual(
     (await downloadAttachments(fixture)).map(({ body }) => body.toString()),

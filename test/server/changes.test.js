@@ -8,7 +8,7 @@ import * as fc from 'fast-check';
 import { assertApplied, assertError, assertProperties } from './support/assertions.js';
 import {
   addMember,
-  deleteBoxForever,
+  deleteBoxPermanently,
   FUTURE_DATE,
   listFiles,
   setUpBox,
@@ -158,21 +158,21 @@ describe('deletion', () => {
 
   test('a deleted box cannot be edited', async (t) => {
     const { owner, box, boxPath } = await setUpBox(t);
-    await deleteBoxForever(owner, box.id);
+    await deleteBoxPermanently(owner, box.id);
 
     assertError(await owner.request('PATCH', boxPath, { name: 'x' }), 410, 'deleted');
   });
 
   test('a deleted box cannot be created again', async (t) => {
     const { owner, box } = await setUpBox(t);
-    await deleteBoxForever(owner, box.id);
+    await deleteBoxPermanently(owner, box.id);
 
     assertError(await owner.request('POST', '/boxes', { id: box.id, name: 'x' }), 410, 'deleted');
   });
 
   test('a second device can delete the same box', async (t) => {
     const { owner, box, boxPath } = await setUpBox(t);
-    await deleteBoxForever(owner, box.id);
+    await deleteBoxPermanently(owner, box.id);
 
     assertApplied(await owner.request('DELETE', boxPath));
   });
@@ -186,7 +186,7 @@ describe('deletion', () => {
     const { backend, owner, box } = await setUpBox(t);
     assertApplied(await uploadPhoto(owner, box.id));
     assertApplied(await uploadAttachment(owner, box.id));
-    await deleteBoxForever(owner, box.id);
+    await deleteBoxPermanently(owner, box.id);
 
     assert.deepEqual(listFiles(backend.mediaDirectory), []);
   });

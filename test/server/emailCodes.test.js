@@ -132,10 +132,10 @@ describe('password reset', () => {
     assertError(await resetPassword(), 400, 'invalid_code');
   });
 
-  test('lifts the sign-in limit of the address', async (t) => {
+  test('resets the failed sign-in count of the address', async (t) => {
     const rateLimits = { ...RATE_LIMITS, failedSignInsPerEmail: { points: 1, duration: 60 } };
     const { resetPassword, signIn } = await setUpReset(t, { rateLimits });
-    await signIn('wrong');
+    await signIn('incorrect');
     await resetPassword();
 
     assert.equal((await signIn('new password')).status, 200);

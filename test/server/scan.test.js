@@ -20,12 +20,18 @@ function createBlockingDetector() {
   return detector;
 }
 
-test("a scan returns the detector's rows and stores nothing", async (t) => {
-  const { backend, owner, box } = await setUpBox(t);
+test("a scan returns the detector's rows", async (t) => {
+  const { backend, owner } = await setUpBox(t);
   const rows = [{ name: 'Mug', quantity: 3, isLikely: true, alternatives: [], regions: [] }];
   await backend.setSuggestions(rows);
 
   assert.deepEqual(await scanPhoto(owner), { status: 200, body: rows });
+});
+
+test('a scan stores nothing', async (t) => {
+  const { backend, owner, box } = await setUpBox(t);
+  assert.equal((await scanPhoto(owner)).status, 200);
+
   assert.deepEqual(await owner.getBoxes(), [box]);
   assert.deepEqual(listFiles(backend.mediaDirectory), []);
 });

@@ -96,20 +96,20 @@ test('a favorite belongs to the user who set it', async (t) => {
   assert.equal((await owner.getBox(box.id)).isFavorite, false);
 });
 
-const ACCESS_ENDINGS = {
+const ACCESS_REVOCATIONS = {
   'removing the member': ({ owner, sharePath }) => owner.request('DELETE', sharePath),
   'trashing the box': ({ owner, boxPath }) => owner.request('POST', `${boxPath}/trash`),
   "deleting the owner's account": ({ owner }) => owner.request('DELETE', '/account'),
 };
 
-for (const [description, endAccess] of Object.entries(ACCESS_ENDINGS)) {
+for (const [description, revokeAccess] of Object.entries(ACCESS_REVOCATIONS)) {
   test(`${description} hides the box, its terms and its photos`, async (t) => {
     const fixture = await setUpSharedBox(t, 'editor');
     const { owner, box, member } = fixture;
     const id = randomUUID();
     await uploadPhoto(owner, box.id, { id });
     await owner.createTerm('tags', { name: 'Fragile' });
-    await endAccess(fixture);
+    await revokeAccess(fixture);
 
     assertProperties(await member.pullChanges(), { boxes: [], boxRevisions: {}, tags: [] });
     assertError(await member.request('GET', `/photos/${id}`), 403, 'forbidden');
@@ -160,8 +160,9 @@ test('an invitee gets another mail for a box shared a day later', async (t) => {
 test('shares past the daily mail limit are stored without a mail', async (t) => {
   const { backend, owner, box } = await setUpBox(t);
   const shareCount = MAX_INVITATION_MAILS_PER_DAY + 1;
-  for (let index = 0; index < shareCount; index += 1)
+  for (let index = 0; index < shareCount; index += 1) {
     await owner.shareBox(box.id, `friend${index}@example.com`, 'viewer');
+  }
 
   assert.equal((await owner.getBox(box.id)).shares.length, shareCount);
   assert.equal((await backend.getMails()).length, MAX_INVITATION_MAILS_PER_DAY);

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { assertError, assertProperties } from './support/assertions.js';
-import { deleteBoxForever, setUpBackend, setUpBox } from './support/fixtures.js';
+import { deleteBoxPermanently, setUpBackend, setUpBox } from './support/fixtures.js';
 
 test('a new account gets a positive cursor and no boxes', async (t) => {
   const account = await (await setUpBackend(t)).createAccount({ isEmailVerified: false });
@@ -36,7 +36,7 @@ test('a write after the server clock moved back is still pulled', async (t) => {
 
 test('a deleted box is reported to its owner', async (t) => {
   const { owner, box } = await setUpBox(t);
-  await deleteBoxForever(owner, box.id);
+  await deleteBoxPermanently(owner, box.id);
 
   assertProperties(await owner.pullChanges(box.revision), { deletedBoxIds: [box.id], boxRevisions: {} });
 });

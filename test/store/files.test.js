@@ -130,7 +130,7 @@ test('deleting a box cancels its queued uploads', async () => {
   assert.deepEqual(device.select(selectRejectedChanges), []);
 });
 
-test('the thumbnail of an unsent photo is the photo itself', async () => {
+test('the thumbnail of a pending photo is the photo itself', async () => {
   const { device } = await createUserWithDevice();
   const { id } = await importPhoto(device);
 

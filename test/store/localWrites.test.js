@@ -34,7 +34,7 @@ function importAttachments(device, attachmentCount) {
   return Promise.all(Array.from({ length: attachmentCount }, () => importAttachment(device)));
 }
 
-test('an unsent box equals the box that the server later returns', async () => {
+test('a pending box equals the box that the server later returns', async () => {
   const { account, device } = await createUserWithDevice();
   const tagId = await device.dispatch(createTerm('tag', { name: 'Winter', color: '#112233' }));
   const boxId = await addBox(device, '  Winter   clothes ', {
@@ -177,6 +177,10 @@ test('an attachment needs Pro', async () => {
 test("the owner's Pro counts on a shared box", async () => {
   const { boxId, device } = await createSharedBox('editor', { isPro: true });
   assert.equal(device.select(selectHasProForBox, boxId), true);
+});
+
+test("another owner's Pro does not count on a new box", async () => {
+  const { device } = await createSharedBox('editor', { isPro: true });
   assert.equal(device.select(selectHasProForBox, randomUUID()), false);
 });
 
@@ -205,11 +209,20 @@ test('one of ten attachments can be replaced in one save', async () => {
   assert.equal((await account.getBox(boxId)).attachments[9].fileName, 'new.pdf');
 });
 
-test('a reminder is set and cleared on the server', async () => {
+async function createSyncedReminder() {
   const { account, device } = await createUserWithDevice({ isPro: true });
   const boxId = await addBox(device, 'Tools', { reminder: { dueDate: '2099-01-01', note: 'Oil them' } });
   await device.runSync();
+  return { account, device, boxId };
+}
+
+test('a new reminder reaches the server', async () => {
+  const { account, boxId } = await createSyncedReminder();
   assert.equal((await account.getBox(boxId)).reminder.note, 'Oil them');
+});
+
+test('a cleared reminder is deleted on the server', async () => {
+  const { account, device, boxId } = await createSyncedReminder();
 
   await device.dispatch(saveBox({ boxId, reminder: null }));
   await device.runSync();

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
+  createTerm,
   deleteDraft,
   initializeStore,
   saveBox,
@@ -17,7 +18,6 @@ import {
   selectTermsById,
   selectUser,
   setSortMode,
-  createTerm,
 } from '../../store/index.js';
 import {
   addBox,
@@ -83,15 +83,16 @@ test('an idle sync changes nothing that lists select', async () => {
   selectors.forEach((selector, index) => assert.equal(device.select(selector), expectedValues[index]));
 });
 
-test('synced and unsent boxes keep their identity when another box is saved', async () => {
+test('synced and pending boxes keep their identity when another box is saved', async () => {
   const { boxIds, device } = await createInventory(2, 2);
-  const observedIds = [boxIds[0], await addBox(device, 'Unsent', { addedItems: [createItem('Saw')] })];
+  const observedIds = [boxIds[0], await addBox(device, 'Pending', { addedItems: [createItem('Saw')] })];
   const expectedBoxes = observedIds.map((boxId) => device.select(selectBoxById, boxId));
 
   await device.dispatch(saveBox({ boxId: boxIds[1], fields: { name: 'Renamed' } }));
 
-  for (const expectedBox of expectedBoxes)
+  for (const expectedBox of expectedBoxes) {
     assert.equal(device.select(selectBoxById, expectedBox.id), expectedBox);
+  }
 });
 
 test('the queue keeps its order across a restart', async () => {
@@ -119,7 +120,7 @@ for (const successfulWriteCount of [0, 1, 2, 3]) {
   });
 }
 
-test('repeating a save that storage failed uploads one photo', async () => {
+test('repeating a save after a storage failure uploads one photo', async () => {
   const { account, device } = await createUserWithDevice();
   const boxId = await addBox(device, 'Tools');
   const save = { boxId, addedPhotos: [await importPhoto(device)] };

@@ -70,7 +70,7 @@ test('a box that the restored server lacks is sent again whole', async (context)
   );
 });
 
-test('an unsent change to a lost box is applied after its recovery', async (context) => {
+test('a pending change to a lost box is applied after its recovery', async (context) => {
   const { account, device } = await createUserWithDevice();
   const restoreBackup = await createBackup(context);
   const boxId = await addBox(device, 'Tools');

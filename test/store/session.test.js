@@ -1,4 +1,4 @@
-// Signing in and out: unsent work survives a 401, and no account sees another's data.
+// Signing in and out: pending work survives a 401, and no account sees another's data.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -29,7 +29,7 @@ import {
 const { backend, createDevice, createUserWithDevice } = await setUpStoreTests();
 
 // Five queued changes, and a draft with a photo.
-async function createUnsentWork() {
+async function createPendingWork() {
   const { account, device } = await createUserWithDevice();
   const boxId = await addBox(device, 'Private', {
     addedItems: ['Saw', 'Nail', 'Drill'].map((name) => createItem(name)),
@@ -60,11 +60,11 @@ test('a user who signs up is still signed in after a restart', async () => {
   assert.equal(device.select(selectUser).email, 'new@example.com');
 });
 
-test('a wrong password is not an expired session', async () => {
+test('an incorrect password is not an expired session', async () => {
   const { email } = await backend.createAccount();
   const device = await createDevice();
 
-  await assert.rejects(device.dispatch(signIn({ email, password: 'wrong password' })), {
+  await assert.rejects(device.dispatch(signIn({ email, password: 'incorrect password' })), {
     code: 'invalid_credentials',
   });
 
@@ -82,8 +82,8 @@ test('a 401 signs out and remembers the email address', async () => {
   assert.equal(device.select(selectLastEmail), account.email);
 });
 
-test('a 401 keeps unsent changes, files and drafts for the same user', async () => {
-  const { account, device, draft } = await createUnsentWork();
+test('a 401 keeps pending changes, files and drafts for the same user', async () => {
+  const { account, device, draft } = await createPendingWork();
   await expireSession({ account, device });
 
   await device.dispatch(signIn(account));
@@ -94,7 +94,7 @@ test('a 401 keeps unsent changes, files and drafts for the same user', async () 
 });
 
 test("another user neither sees nor sends the first user's work", async () => {
-  const { account, device } = await createUnsentWork();
+  const { account, device } = await createPendingWork();
   await expireSession({ account, device });
   const otherAccount = await backend.createAccount();
 
@@ -123,7 +123,7 @@ test("a response that arrives after sign-out does not reach storage or the next 
 });
 
 test("signing out offline wipes the user's data", async () => {
-  const { account, device } = await createUnsentWork();
+  const { account, device } = await createPendingWork();
   await backend.setFaults([{ mode: 'disconnect' }]);
 
   await device.dispatch(signOut());
@@ -146,7 +146,7 @@ test('a draft saved during sign-out is wiped too', async () => {
 });
 
 test('an interrupted wipe completes at the next start', async () => {
-  const { account, device } = await createUnsentWork();
+  const { account, device } = await createPendingWork();
   device.deviceStorage.failWriteAfter(2);
   await assert.rejects(device.dispatch(signOut()), { code: 'storage_error' });
 
@@ -156,13 +156,13 @@ test('an interrupted wipe completes at the next start', async () => {
 });
 
 test("deleting the account wipes the user's data", async () => {
-  const { account, device } = await createUnsentWork();
+  const { account, device } = await createPendingWork();
   await device.dispatch(deleteAccount());
   await assertWiped({ account, device });
 });
 
 test('deleting the account wipes the device even if a sync gets its 401 first', async () => {
-  const { account, device } = await createUnsentWork();
+  const { account, device } = await createPendingWork();
   const heldResponse = holdNextResponse(device);
   const deletion = device.dispatch(deleteAccount());
   const releaseResponse = await heldResponse;
@@ -174,8 +174,8 @@ test('deleting the account wipes the device even if a sync gets its 401 first', 
   await assertWiped({ account, device });
 });
 
-test('a failed account deletion keeps unsent work', async () => {
-  const { device } = await createUnsentWork();
+test('a failed account deletion keeps pending work', async () => {
+  const { device } = await createPendingWork();
   await backend.setFaults([{ mode: 'disconnect' }]);
 
   await assert.rejects(device.dispatch(deleteAccount()), { code: 'network_error' });

@@ -74,18 +74,18 @@ test('the pull runs after a failed push', async () => {
 
 test("a captive portal's 200 neither acknowledges a change nor empties the local copy", async () => {
   const { firstDevice } = await createBoxOnTwoDevices();
-  await addBox(firstDevice, 'Unsent');
+  await addBox(firstDevice, 'Pending');
   await backend.setFaults([{ mode: 'status', status: 200 }]);
 
   assert.equal(await firstDevice.runSync(), false);
 
   assert.equal(firstDevice.select(selectPendingChangeCount), 1);
-  assert.deepEqual(listBoxNames(firstDevice), ['Tools', 'Unsent']);
+  assert.deepEqual(listBoxNames(firstDevice), ['Pending', 'Tools']);
 });
 
 test('a JSON 200 from another server is not an acknowledgement', async () => {
   const { device } = await createUserWithDevice();
-  await addBox(device, 'Unsent');
+  await addBox(device, 'Pending');
   device.interceptRequest = async () => ({ loginRequired: true });
 
   assert.equal(await device.runSync(), false);
@@ -139,6 +139,8 @@ test('a delayed pull response does not replace a newer one that was partly store
   const { account, boxId, firstDevice } = await createBoxOnTwoDevices();
   await account.requestOrThrow('PATCH', `/boxes/${boxId}`, { name: 'Older' });
   const finishPull = await startDelayedPull(firstDevice);
+  // The skew exceeds the error that latency causes in the device's server offset.
+  firstDevice.clock.skewMs = 60_000;
   await firstDevice.dispatch(saveBox({ boxId, fields: { name: 'Newer' } }));
   // The box is written and the change is removed; the checkpoint fails.
   firstDevice.deviceStorage.failWriteAfter(2);

@@ -47,7 +47,7 @@ export function uploadAttachment(account, boxId, options) {
   return account.uploadFile('/attachments', { id: randomUUID(), boxId, ...file, ...options });
 }
 
-export async function deleteBoxForever(owner, boxId) {
+export async function deleteBoxPermanently(owner, boxId) {
   await owner.requestOrThrow('POST', `/boxes/${boxId}/trash`);
   await owner.requestOrThrow('DELETE', `/boxes/${boxId}`);
 }

@@ -4,7 +4,7 @@ import { ApiError } from '../../../services/ApiError.js';
 import { selectUser, startSession } from '../../../store/index.js';
 import { createTestDevice } from '../support/createTestDevice.js';
 
-export const USER_COUNT = 3;
+const USER_COUNT = 3;
 // The first user starts on two devices, and the third on none.
 export const INITIAL_USER_INDEXES = [0, 0, 1];
 

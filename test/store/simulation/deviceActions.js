@@ -81,7 +81,7 @@ export const DEVICE_ACTIONS = {
     await simulation.signInUser(device, pickElement(simulation.accounts, choice));
   },
 
-  // The user confirms the loss of unsent changes. Held responses arrive during the next user's session.
+  // The user confirms the loss of pending changes. Held responses arrive during the next user's session.
   async switchUserAfterSignOut(simulation, device, choice) {
     simulation.history.discardedChanges.push(...device.select(selectChanges));
     device.deviceStorage.failWriteAfter(Infinity);

@@ -44,8 +44,9 @@ export function assertOnlyPermittedBoxes(simulation, device, shares) {
 /** A device that has just synced shows no deleted record, and no value that an applied update replaced. */
 export function assertNothingReturned({ history }, device) {
   const records = indexRecords(listBoxes(device).map(convertToServerBox));
-  for (const id of history.deletedIds)
+  for (const id of history.deletedIds) {
     assert.ok(!records.has(id), `Deleted record ${id} is on a synced device`);
+  }
 
   for (const { recordId, field, value, previousValue } of history.updates) {
     if (!history.appliedValues.has(value)) continue;

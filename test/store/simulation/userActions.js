@@ -116,8 +116,9 @@ export const USER_ACTIONS = {
 
   async renameLocation(simulation, device, choice) {
     const term = pickElement(device.select(selectTerms, 'location'), choice);
-    if (term)
+    if (term) {
       await device.dispatch(updateTerm('location', term.id, { name: simulation.createUniqueValue() }));
+    }
   },
 
   async deleteLocation(simulation, device, choice) {

@@ -19,8 +19,9 @@ export function createFakeDeviceStorage() {
 
   function readValue(key) {
     const value = values.get(key) ?? null;
-    if (value !== null && value.length > MAX_VALUE_BYTES)
+    if (value !== null && value.length > MAX_VALUE_BYTES) {
       throw new Error('Row too big to fit into CursorWindow');
+    }
     return value;
   }
 

@@ -12,7 +12,11 @@ function subscribeToTriggers(dispatch, { appState, network, runtime }) {
   const requestCycle = () => runtime.session?.scheduler.requestCycle();
   unsubscribeFromTriggers(runtime);
   runtime.unsubscribers.push(
-    appState.subscribeToForeground(requestCycle),
+    appState.subscribeToForeground(() => {
+      // iOS reports no network change to a suspended app, so the cycle decides whether the device is online.
+      dispatch(connectionUpdated({ isConnected: true }));
+      requestCycle();
+    }),
     network.subscribe((isConnected) => {
       dispatch(connectionUpdated({ isConnected }));
       if (isConnected) requestCycle();

@@ -6,6 +6,14 @@ const UI_DIRECTORIES = ['app', 'screens', 'components', 'hooks', 'contexts'];
 const APP_DIRECTORIES = [...UI_DIRECTORIES, 'config', 'constants', 'locales', 'services', 'store', 'utils'];
 const RELEASE_PATHS = [...APP_DIRECTORIES, 'domain', 'server', 'index.js', 'startApp.js'];
 
+// Node and Chromium have these, so no test would fail.
+const PROPERTIES_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+];
+
 export default defineConfig([
   { ignores: ['dist/', 'data/', 'dev/data/', 'ios/', 'android/', '**/.expo/'] },
   expoConfig,
@@ -28,6 +36,18 @@ export default defineConfig([
             { target: ['components', 'hooks'], from: ['app', 'screens'] },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: [...APP_DIRECTORIES, 'domain'].map((directory) => `${directory}/**`),
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_FROM_HERMES.map((entry) => ({
+          ...entry,
+          message: 'Hermes does not implement it.',
+        })),
       ],
     },
   },

@@ -2,6 +2,7 @@
 // absolute path of that directory changes when iOS updates the app.
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 import { getAuthorizationHeaders } from './apiClient';
 import { ApiError } from './ApiError';
@@ -93,10 +94,11 @@ export function createFileStorage(apiClient) {
       for (const name of names) deleteIfPresent(getUserFile(userId, name));
     }),
 
-    deleteAllFiles: wrapStorageErrors((userId) => {
+    deleteAllFiles: wrapStorageErrors(async (userId) => {
       deleteIfPresent(getUserDirectory(userId));
       deleteIfPresent(getSharingDirectory());
       for (const name of OUTPUT_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
+      await Image.clearDiskCache();
     }),
   };
 }

@@ -1,22 +1,21 @@
 // Gets photos from the camera or the library as upright JPEG files of at most MAX_PHOTO_SIDE_PIXELS.
 // Each function resolves to an array of `{ id, uri, width, height }`, which is empty if the user cancels.
 import { randomUUID } from 'expo-crypto';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { MAX_PHOTO_SIDE_PIXELS } from '../domain/limits';
-import { fitSize } from '../utils/fitSize';
 import { ApiError } from './ApiError';
+import { decodeImage } from './imageDecoder';
 import { StorageError } from './StorageError';
 
 const JPEG_QUALITY = 0.85;
-const MAX_PHOTO_SIZE = { width: MAX_PHOTO_SIDE_PIXELS, height: MAX_PHOTO_SIDE_PIXELS };
 
 export class CameraDeniedError extends Error {}
 
-async function renderImage(context) {
+async function decodePhoto(uri) {
   try {
-    return await context.renderAsync();
+    return await decodeImage(uri, MAX_PHOTO_SIDE_PIXELS);
   } catch (cause) {
     throw new ApiError('invalid_image', 'The picked file could not be decoded as an image', { cause });
   }
@@ -33,25 +32,10 @@ async function saveJpeg(image) {
   }
 }
 
-// The size is read from the decoded image: the picker's may be 0, or precede the EXIF rotation.
-async function convertAsset(asset) {
-  const context = ImageManipulator.manipulate(asset.uri);
-  try {
-    const image = await renderImage(context);
-    if (Math.max(image.width, image.height) <= MAX_PHOTO_SIDE_PIXELS) return await saveJpeg(image);
-
-    context.resize(fitSize(image, MAX_PHOTO_SIZE));
-    image.release();
-    return await saveJpeg(await renderImage(context));
-  } finally {
-    context.release();
-  }
-}
-
-// Assets are converted in sequence, so that only one full-size bitmap is in memory.
+// Assets are converted in sequence, so that only one bitmap is in memory.
 async function convertResult(result) {
   const images = [];
-  for (const asset of result?.assets ?? []) images.push(await convertAsset(asset));
+  for (const { uri } of result?.assets ?? []) images.push(await saveJpeg(await decodePhoto(uri)));
   return images;
 }
 

@@ -1,11 +1,13 @@
 // Jest mock of expo-image-manipulator over sharp and real files. Like both native loaders, it applies the EXIF
-// orientation, drops metadata and enlarges an image when asked to.
+// orientation, drops metadata, and decodes a URI at full size. It also takes an image from the expo-image mock.
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 
 import { File, Paths } from 'expo-file-system';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png', WEBP: 'webp' };
+
+let largestBitmapSide = 0;
 
 // Every test file loads this mock, so the native library is loaded on first use.
 function createPipeline(source) {
@@ -36,6 +38,7 @@ class ImageRef extends SharedObject {
     this.bitmap = bitmap;
     this.width = bitmap.info.width;
     this.height = bitmap.info.height;
+    largestBitmapSide = Math.max(largestBitmapSide, this.width, this.height);
   }
 
   async saveAsync({ format = SaveFormat.JPEG, compress = 1 } = {}) {
@@ -49,17 +52,10 @@ class ImageRef extends SharedObject {
 }
 
 class ImageManipulatorContext extends SharedObject {
-  constructor(uri) {
+  constructor(source) {
     super();
-    this.bitmapPromise = renderBitmap(createPipeline(uri));
-  }
-
-  resize(size) {
-    this.assertNotReleased();
-    this.bitmapPromise = this.bitmapPromise.then((bitmap) =>
-      renderBitmap(createPipeline(bitmap).resize(size)),
-    );
-    return this;
+    this.bitmapPromise =
+      typeof source === 'string' ? renderBitmap(createPipeline(source)) : Promise.resolve(source.bitmap);
   }
 
   async renderAsync() {
@@ -68,4 +64,13 @@ class ImageManipulatorContext extends SharedObject {
   }
 }
 
-export const ImageManipulator = { manipulate: (uri) => new ImageManipulatorContext(uri) };
+export const ImageManipulator = { manipulate: (source) => new ImageManipulatorContext(source) };
+
+/** Test control: the longest side, in pixels, of all the bitmaps that were rendered. */
+export function getLargestBitmapSide() {
+  return largestBitmapSide;
+}
+
+export function reset() {
+  largestBitmapSide = 0;
+}

@@ -6,6 +6,7 @@ import { waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { createServices } from '../../services/createServices';
+import { decodeImage } from '../../services/imageDecoder';
 import {
   cancelOfflineDownload,
   createStore,
@@ -21,6 +22,7 @@ import {
   startSession,
 } from '../../store';
 import { emptyCacheDirectory, failNextWrite, moveDocumentDirectory } from '../mocks/expo-file-system';
+import { listCachedUris } from '../mocks/expo-image';
 import { startBackend } from '../support/startBackend';
 
 const PNG_BUFFER = Buffer.from(
@@ -182,6 +184,14 @@ test("signing out deletes the user's files", async () => {
   await store.dispatch(signOut());
 
   expect(Paths.document.size).toBe(0);
+});
+
+test("signing out deletes expo-image's copies of picked photos", async () => {
+  await decodeImage(createCacheFile(PNG_BUFFER), 1);
+
+  await store.dispatch(signOut());
+
+  expect(listCachedUris()).toEqual([]);
 });
 
 test.each(['sharing', 'DocumentPicker'])('signing out deletes the cache directory %s', async (name) => {

@@ -5,6 +5,7 @@ import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
 import { pickLibraryImages } from '../../services/photoPicker';
+import { getLargestBitmapSide } from '../mocks/expo-image-manipulator';
 import { queueImages } from '../mocks/expo-image-picker';
 import { createBlankImage } from '../support/scanSteps';
 
@@ -28,6 +29,14 @@ test.each([
   const buffer = await createBlankImage(sourceWidth, sourceHeight).jpeg({ optimiseCoding: false }).toBuffer();
 
   expect(await convertImage({ buffer })).toMatchObject({ width, height });
+});
+
+test('a large photo is never held in memory at full size', async () => {
+  const buffer = await createBlankImage(4032, 3024).jpeg().toBuffer();
+
+  await convertImage({ buffer });
+
+  expect(getLargestBitmapSide()).toBe(1568);
 });
 
 test.each([1, 2, 3, 4, 5, 6, 7, 8])(

@@ -8,6 +8,7 @@ import { sanitizeFileName } from '../domain/fileName';
  * an Android document provider does not report it.
  */
 export async function pickDocument() {
+  // The default copy to the cache is needed: expo-file-system can read a streamed content:// URI as empty.
   const { canceled, assets } = await getDocumentAsync({ base64: false });
   if (canceled) return null;
 

@@ -19,6 +19,14 @@ function encodeMultipartBody(formData) {
   return Buffer.concat([...chunks, `--${MULTIPART_BOUNDARY}--\r\n`].map((chunk) => Buffer.from(chunk)));
 }
 
+// Android's networking module fails both of these requests without sending them.
+function assertSendableForm(formData, contentType = 'multipart/form-data') {
+  if (!contentType.startsWith('multipart/')) throw new Error(`multipart != ${contentType}`);
+  if (formData.getParts().some((part) => part.uri && !part.type)) {
+    throw new Error('Binary FormData part needs a content-type header.');
+  }
+}
+
 export class NativeXMLHttpRequest {
   readyState = 0;
   status = 0;
@@ -44,6 +52,7 @@ export class NativeXMLHttpRequest {
 
   send(data) {
     const isMultipart = data instanceof NativeFormData;
+    if (isMultipart) assertSendableForm(data, this.requestHeaders['content-type']);
     const body = isMultipart ? encodeMultipartBody(data) : Buffer.from(data ?? '');
     const headers = { ...this.requestHeaders, 'content-length': body.length };
     if (isMultipart) headers['content-type'] = `multipart/form-data; boundary=${MULTIPART_BOUNDARY}`;

@@ -1,5 +1,6 @@
 // The Upgrade screen: what Pro unlocks, with purchase and restore.
 import { LinearGradient } from 'expo-linear-gradient';
+import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +21,7 @@ import PurchaseActions from './PurchaseActions';
 export default function UpgradeScreen() {
   const text = strings.pro.purchase;
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isPro = useSelector((state) => selectUser(state)?.isPro);
   useAnnouncement(isPro ? text.active : undefined);
 
@@ -28,7 +30,7 @@ export default function UpgradeScreen() {
       colors={PAYWALL_PALETTE.pageGradient}
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <IconButton
         icon="close"
         size={28}

@@ -4,11 +4,17 @@ import { Text } from 'react-native';
 import { TYPE_SCALE } from '../constants/TypeScale';
 import { usePalette } from '../hooks/usePalette';
 
-export default function AppText({ variant = 'body', color = 'text', style, ...textProps }) {
+export default function AppText({
+  variant = 'body',
+  color = 'text',
+  maxFontSizeMultiplier = 2,
+  style,
+  ...textProps
+}) {
   const palette = usePalette();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TYPE_SCALE[variant], { color: palette[color] }, style]}
       {...textProps}
     />

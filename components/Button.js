@@ -23,6 +23,7 @@ export default function Button({
   variant = 'primary',
   isCompact = false,
   isBusy = false,
+  maxFontSizeMultiplier,
   onPress,
   style,
   ...touchableProps
@@ -46,7 +47,12 @@ export default function Button({
     >
       {isBusy && <Spinner color={foreground} />}
       {!isBusy && icon && <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />}
-      <AppText variant={isCompact ? 'secondaryStrong' : 'bodyStrong'} color={foreground} style={styles.label}>
+      <AppText
+        variant={isCompact ? 'secondaryStrong' : 'bodyStrong'}
+        color={foreground}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

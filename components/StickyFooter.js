@@ -7,7 +7,7 @@ import { usePalette } from '../hooks/usePalette';
 
 const VERTICAL_PADDING = 12;
 
-export default function StickyFooter({ style, children }) {
+export default function StickyFooter({ children }) {
   const palette = usePalette();
   const paddingBottom = Math.max(useBottomInset(), VERTICAL_PADDING);
 
@@ -16,7 +16,6 @@ export default function StickyFooter({ style, children }) {
       style={[
         styles.footer,
         { backgroundColor: palette.card, borderTopColor: palette.border, paddingBottom },
-        style,
       ]}
     >
       {children}

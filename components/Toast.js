@@ -17,6 +17,7 @@ import IconTile from './IconTile';
 
 const BOTTOM_MARGIN = 28;
 const ENTRY_OFFSET = 50;
+const MAX_FONT_SCALE = 1.4;
 
 export default function Toast() {
   const toast = useSelector(selectToast);
@@ -58,14 +59,29 @@ function ToastCard({ title, message, tone = 'success', icon, action }) {
     >
       <IconTile tone={tone} icon={icon} />
       <View style={styles.text}>
-        <AppText variant="secondaryStrong">{title}</AppText>
+        <AppText variant="secondaryStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </AppText>
         {Boolean(message) && (
-          <AppText variant="caption" color="mutedText" numberOfLines={2}>
+          <AppText
+            variant="caption"
+            color="mutedText"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {message}
           </AppText>
         )}
       </View>
-      {action && <Button variant="plain" isCompact label={action.label} onPress={handleActionPress} />}
+      {action && (
+        <Button
+          variant="plain"
+          isCompact
+          label={action.label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          onPress={handleActionPress}
+        />
+      )}
       <IconButton
         icon="close"
         size={18}

@@ -1,6 +1,6 @@
 // The form of a category, location or tag, in a dialog.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { TAG_COLORS } from '../../constants/TermStyles';
@@ -11,6 +11,7 @@ import { selectTerms } from '../../store';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { validateForm } from '../../utils/validateForm';
 import Button from '../Button';
+import ButtonRow from '../ButtonRow';
 import Dialog from '../Dialog';
 import TextField from '../TextField';
 import ColorPicker from './ColorPicker';
@@ -68,25 +69,18 @@ export default function TermDialog({ isVisible, kind, term, onSubmit, onClose })
       {kind === 'tag' && (
         <ColorPicker value={color} onChange={(value) => updateEdits({ ...edits, color: value })} />
       )}
-      <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          label={strings.common.cancel}
-          onPress={resetAndClose}
-          style={styles.button}
-        />
+      <ButtonRow style={styles.buttons}>
+        <Button variant="secondary" label={strings.common.cancel} onPress={resetAndClose} />
         <Button
           label={term ? strings.common.save : strings.common.add}
           isBusy={isSubmitting}
           onPress={submitForm}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { marginTop: 8, flexDirection: 'row', gap: 8 },
-  button: { flex: 1 },
+  buttons: { marginTop: 8 },
 });

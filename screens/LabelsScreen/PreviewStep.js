@@ -1,8 +1,9 @@
 // The step of the Labels screen that chooses the format, shows the preview, and prints or shares the PDF.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Divider from '../../components/Divider';
 import ScreenScrollView from '../../components/ScreenScrollView';
@@ -46,7 +47,7 @@ export default function PreviewStep({ layout }) {
         <AppText variant="caption" color="mutedText" maxFontSizeMultiplier={1.3} style={styles.hint}>
           {strings.labels.preview.hints[format.kind]}
         </AppText>
-        <View style={styles.buttons}>
+        <ButtonRow>
           <Button
             variant="tinted"
             icon="share-outline"
@@ -54,7 +55,6 @@ export default function PreviewStep({ layout }) {
             isBusy={isSharing}
             isDisabled={isPrinting}
             onPress={shareLabels}
-            style={styles.button}
           />
           <Button
             icon="print-outline"
@@ -62,9 +62,8 @@ export default function PreviewStep({ layout }) {
             isBusy={isPrinting}
             isDisabled={isSharing}
             onPress={printLabels}
-            style={styles.button}
           />
-        </View>
+        </ButtonRow>
       </StickyFooter>
     </>
   );
@@ -72,6 +71,4 @@ export default function PreviewStep({ layout }) {
 
 const styles = StyleSheet.create({
   hint: { marginTop: -4, textAlign: 'center' },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  button: { flexGrow: 1, minWidth: 132 },
 });

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
 import ScreenHeader from '../../components/ScreenHeader';
+import ScreenScrollView from '../../components/ScreenScrollView';
 import { useBoxSelection } from '../../hooks/useBoxSelection';
 import { useLabelLayout } from '../../hooks/useLabelLayout';
 import { strings } from '../../locales';
@@ -31,9 +32,11 @@ export default function LabelsScreen() {
     return (
       <ScreenContainer>
         <ScreenHeader title={title} />
-        <EmptyState icon="qr-code-outline" title={empty.title} message={empty.message}>
-          <Button icon="add" label={empty.action} onPress={() => router.replace('/box/new')} />
-        </EmptyState>
+        <ScreenScrollView>
+          <EmptyState icon="qr-code-outline" title={empty.title} message={empty.message}>
+            <Button icon="add" label={empty.action} onPress={() => router.replace('/box/new')} />
+          </EmptyState>
+        </ScreenScrollView>
       </ScreenContainer>
     );
   }
@@ -46,6 +49,7 @@ export default function LabelsScreen() {
             variant="plain"
             isCompact
             label={strings.common.formatBoxCount(selectedCount)}
+            maxFontSizeMultiplier={1.2}
             accessibilityHint={options.changeBoxes}
             onPress={() => setStep('selection')}
           />

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import AppText from '../../components/AppText';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import Icon from '../../components/Icon';
 import StoredPhoto from '../../components/StoredPhoto';
@@ -34,18 +35,17 @@ export default function RejectedChangeCard({ change, onRetry, onDiscard }) {
       </View>
       <View style={styles.row}>
         <Icon name="alert-circle" size={18} color="warningText" />
-        <AppText variant="secondary" color="warningText" style={styles.flexible}>
+        <AppText variant="secondary" color="warningText" style={styles.reason}>
           {reason}
         </AppText>
       </View>
-      <View style={styles.row}>
+      <ButtonRow>
         <Button
           variant="secondary"
           isCompact
           label={strings.common.discard}
           aria-label={`${strings.common.discard}: ${title}`}
           onPress={onDiscard}
-          style={styles.flexible}
         />
         <Button
           variant="tinted"
@@ -53,9 +53,8 @@ export default function RejectedChangeCard({ change, onRetry, onDiscard }) {
           label={strings.common.retry}
           aria-label={`${strings.common.retry}: ${title}`}
           onPress={onRetry}
-          style={styles.flexible}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
@@ -65,5 +64,5 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: 2 },
   badge: { alignSelf: 'flex-start', marginBottom: 4 },
   photo: { width: 60, height: 60, borderRadius: RADIUS.thumbnail },
-  flexible: { flex: 1 },
+  reason: { flex: 1 },
 });

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
@@ -72,18 +73,11 @@ export default function RejectedChangesScreen() {
         contentContainerStyle={[styles.list, { paddingBottom: GUTTER + insets.bottom }]}
       />
       {changes.length > 1 && (
-        <StickyFooter style={styles.footer}>
-          <Button
-            variant="secondary"
-            label={messages.discardAll}
-            onPress={() => confirmDiscard(changes)}
-            style={styles.footerButton}
-          />
-          <Button
-            label={messages.retryAll}
-            onPress={() => retryChanges(changes)}
-            style={styles.footerButton}
-          />
+        <StickyFooter>
+          <ButtonRow>
+            <Button variant="secondary" label={messages.discardAll} onPress={() => confirmDiscard(changes)} />
+            <Button label={messages.retryAll} onPress={() => retryChanges(changes)} />
+          </ButtonRow>
         </StickyFooter>
       )}
       <ConfirmDialog
@@ -101,6 +95,4 @@ export default function RejectedChangesScreen() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, padding: GUTTER, gap: CARD_GAP },
-  footer: { flexDirection: 'row' },
-  footerButton: { flex: 1 },
 });

@@ -66,5 +66,5 @@ function ExistingItemChoice({ row, onChange }) {
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: 10, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  chips: { flexDirection: 'row', gap: 6 },
+  chips: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -1,7 +1,6 @@
 // Says why a photo has no suggestions, and offers Retry where that can help.
-import { StyleSheet, View } from 'react-native';
-
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
 import ScrollTarget from '../../components/ScrollTarget';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -26,29 +25,17 @@ export default function ScanProblemNotice({ photo, editor }) {
     <ScrollTarget revealRequest={problem.title}>
       <Notice tone={problem.tone} icon={problem.icon} title={problem.title} message={message}>
         {problem.canRetry && (
-          <View style={styles.actions}>
-            <Button
-              isCompact
-              icon="refresh"
-              label={strings.common.retry}
-              onPress={retryScan}
-              style={styles.action}
-            />
+          <ButtonRow>
+            <Button isCompact icon="refresh" label={strings.common.retry} onPress={retryScan} />
             <Button
               variant="secondary"
               isCompact
               label={strings.suggestions.addManually}
               onPress={() => editor.addTypedRow()}
-              style={styles.action}
             />
-          </View>
+          </ButtonRow>
         )}
       </Notice>
     </ScrollTarget>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  action: { flexGrow: 1 },
-});

@@ -1,11 +1,12 @@
 // A trashed box with its deletion date and its two actions.
 import { format } from 'date-fns/format';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import BoxPreview from '../../components/BoxPreview';
 import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import { CARD_GAP } from '../../constants/Metrics';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -30,7 +31,7 @@ export default function TrashedBoxCard({ box, onDelete }) {
           {strings.trash.formatDeletionDate(format(box.trashedAt, 'PP'))}
         </AppText>
       </BoxPreview>
-      <View style={styles.buttons}>
+      <ButtonRow>
         <Button
           variant="tinted"
           isCompact
@@ -39,7 +40,6 @@ export default function TrashedBoxCard({ box, onDelete }) {
           aria-label={strings.trash.formatRestoreLabel(box.name)}
           isBusy={isRestoring}
           onPress={handleRestore}
-          style={styles.button}
         />
         <Button
           variant="plainDanger"
@@ -47,15 +47,12 @@ export default function TrashedBoxCard({ box, onDelete }) {
           label={strings.trash.deleteForever}
           aria-label={strings.trash.formatDeleteLabel(box.name)}
           onPress={onDelete}
-          style={styles.button}
         />
-      </View>
+      </ButtonRow>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 12, marginBottom: CARD_GAP },
-  buttons: { flexDirection: 'row', gap: 8 },
-  button: { flex: 1, paddingHorizontal: 8 },
 });

@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   photo: { flex: 1, borderRadius: RADIUS.control },
   marker: {
     position: 'absolute',
-    zIndex: 2,
+    zIndex: 4,
     width: MARKER_SIZE,
     height: MARKER_SIZE,
     margin: -MARKER_SIZE / 2,

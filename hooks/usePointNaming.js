@@ -7,7 +7,7 @@ import { playLightHaptic } from '../services/haptics';
 import { fetchSuggestions } from '../store/reviewThunks';
 import { describeScanProblem } from '../utils/review/describeScanProblem';
 import { containsPoint, createRegionAround } from '../utils/review/regions';
-import { findRowForSameObject, getMergedRowId, mergePointResult } from '../utils/review/reviewState';
+import { findRowByName, findRowForSameObject, mergePointResult } from '../utils/review/reviewState';
 import { useToast } from './useToast';
 
 /** Points are named in turn. `pendingPoints` holds `{ photoId, x, y }` for each that awaits its name. */
@@ -16,14 +16,31 @@ export function usePointNaming(editor) {
   const { showToast } = useToast();
   const [pendingPoints, setPendingPoints] = useState([]);
   const [currentPoint] = pendingPoints;
-  const { notNamed, formatAlreadyListed, typeName } = strings.suggestions.point;
+  const { notNamed, formatAlreadyListed, typeName, formatCounted, changeName } = strings.suggestions.point;
+
+  function addTypedRowAt(point) {
+    editor.addTypedRow([{ ...createRegionAround(point), photoId: point.photoId }]);
+  }
 
   function offerTyping(point, title) {
-    const region = { ...createRegionAround(point), photoId: point.photoId };
     showToast({
       title,
       tone: 'neutral',
-      action: { label: typeName, onPress: () => editor.addTypedRow([region]) },
+      action: { label: typeName, onPress: () => addTypedRowAt(point) },
+    });
+  }
+
+  // A misnamed object would raise the quantity of another row, where renaming cannot correct it.
+  function offerSeparateRow(point, previousRow) {
+    function separateRow() {
+      const { id, quantity, isLikely, isSelected, regions, countsByPhotoId } = previousRow;
+      editor.changeRow(id, { quantity, isLikely, isSelected, regions, countsByPhotoId });
+      addTypedRowAt(point);
+    }
+
+    showToast({
+      title: formatCounted(previousRow.name),
+      action: { label: changeName, onPress: separateRow },
     });
   }
 
@@ -34,8 +51,11 @@ export function usePointNaming(editor) {
       offerTyping(point, formatAlreadyListed(listedRow.name));
       return;
     }
+
+    const sameNameRow = findRowByName(editor.rows, suggestion.name);
     editor.changeReview((review) => mergePointResult(review, point.photoId, suggestion));
-    editor.highlightRow({ id: getMergedRowId(editor.rows, suggestion) });
+    editor.highlightRow({ id: sameNameRow?.id ?? suggestion.id });
+    if (sameNameRow) offerSeparateRow(point, sameNameRow);
   }
 
   const finishPoint = useEffectEvent((point, { suggestion, error }) => {

@@ -13,7 +13,8 @@ import SuggestionRow from './SuggestionRow';
 
 export default function SuggestionList({ editor, destination, errorsByRowId }) {
   const { boxId, photos, rows } = editor;
-  const { formatFoundHeading, unsureHeading, typeItem, addPhoto, addPhotoFromLibrary } = strings.suggestions;
+  const { formatFoundHeading, unsureHeading, onlyUnsureHeading, typeItem, addPhoto, addPhotoFromLibrary } =
+    strings.suggestions;
   const likelyRows = rows.filter((row) => row.isLikely);
   const unsureRows = rows.filter((row) => !row.isLikely);
   const foundCount = likelyRows.filter((row) => row.source === 'ai').length;
@@ -51,7 +52,7 @@ export default function SuggestionList({ editor, destination, errorsByRowId }) {
           color="mutedText"
           style={styles.groupStart}
         >
-          {unsureHeading}
+          {likelyRows.length > 0 ? unsureHeading : onlyUnsureHeading}
         </AppText>
       )}
       {unsureRows.map(renderRow)}

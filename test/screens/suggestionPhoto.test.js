@@ -2,7 +2,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { setUpBackend } from '../support/renderApp';
-import { pressButton, pressPhoto, scanBox } from '../support/scanSteps';
+import { pressButton, pressPhoto, scanBox, typeLastItemName, waitForServerBox } from '../support/scanSteps';
 import { BLANKET, createSuggestion, HAMMER, KETTLE, MUGS } from '../support/suggestions';
 
 const backend = setUpBackend();
@@ -45,6 +45,24 @@ test('pressing a missed mug increases the quantity of the mug row', async () => 
 
   await screen.findByTestId('highlighted-row');
   expect(screen.getByLabelText('Quantity of Mug')).toHaveDisplayValue('4');
+});
+
+test('an object that is wrongly counted as a mug can be given its own row', async () => {
+  const { account } = await scanBox(backend, [MUGS]);
+  await backend.setSuggestions([createSuggestion('Mug')]);
+  pressPhoto(POINT_WITHOUT_OUTLINE);
+  await screen.findByText('Counted as Mug');
+
+  await pressButton('Change');
+  typeLastItemName('Vase');
+  await pressButton('Add 2 items');
+
+  await waitForServerBox(account, {
+    items: [
+      { name: 'Mug', quantity: 3 },
+      { name: 'Vase', quantity: 1 },
+    ],
+  });
 });
 
 test('a second press inside a highlighted outline names the object at that point', async () => {

@@ -51,7 +51,7 @@ export function addRow(review, fields) {
 }
 
 // A renamed row still matches its detected name, so a later photo does not list the same object again.
-function findRowByName(rows, name) {
+export function findRowByName(rows, name) {
   const key = getItemNameKey(name);
   return (
     rows.find((row) => getItemNameKey(row.name) === key) ??
@@ -117,13 +117,9 @@ export function findRowForSameObject(rows, photoId, suggestion) {
   );
 }
 
-/** Returns the id of the row that `mergePointResult` adds or extends. */
-export function getMergedRowId(rows, suggestion) {
-  return findRowByName(rows, suggestion.name)?.id ?? suggestion.id;
-}
-
 /** Merges the suggestion for a tapped point. The user pointed at the object, so its row is selected. */
 export function mergePointResult(review, photoId, suggestion) {
   const mergedReview = mergeSuggestion(review, photoId, { ...suggestion, isLikely: true });
-  return updateRow(mergedReview, getMergedRowId(review.rows, suggestion), { isSelected: true });
+  const { id } = findRowByName(mergedReview.rows, suggestion.name);
+  return updateRow(mergedReview, id, { isSelected: true });
 }

@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { playSuccessHaptic, playWarningHaptic } from '../services/haptics';
-import { saveBox } from '../store';
+import { saveBox, selectHasProForBox } from '../store';
 import { deleteBoxForm, selectBoxForm, updateBoxForm } from '../store/boxFormThunks';
 import { applyBoxForm, buildBoxSave, createBoxForm, validateBoxForm } from '../utils/boxForm';
 import { useAsyncAction } from './useAsyncAction';
@@ -16,6 +16,7 @@ export function useBoxForm({ box, boxId, isNew }) {
   const dispatch = useDispatch();
   const { showError } = useToast();
   const form = useSelector((state) => selectBoxForm(state, boxId)) ?? createBoxForm({ boxId, isNew });
+  const hasPro = useSelector((state) => selectHasProForBox(state, boxId));
   const [firstError, setFirstError] = useState(null);
 
   const updateForm = useCallback(
@@ -25,7 +26,7 @@ export function useBoxForm({ box, boxId, isNew }) {
 
   const [saveForm, isSaving] = useAsyncAction(async () => {
     Keyboard.dismiss();
-    const [invalidKey] = Object.keys(validateBoxForm(box, form));
+    const [invalidKey] = Object.keys(validateBoxForm(box, form, { hasPro }));
     if (invalidKey) {
       playWarningHaptic();
       setFirstError({ key: invalidKey });
@@ -38,6 +39,6 @@ export function useBoxForm({ box, boxId, isNew }) {
     router.dismissTo(`/box/${boxId}`);
   });
 
-  const errors = firstError ? validateBoxForm(box, form) : {};
+  const errors = firstError ? validateBoxForm(box, form, { hasPro }) : {};
   return { values: applyBoxForm(box, form), errors, firstError, updateForm, saveForm, isSaving };
 }

@@ -2,6 +2,7 @@
 // and are never overwritten by a save.
 import { boxFieldsSchema } from '../domain/schemas.js';
 import { normalizeLine } from '../domain/text.js';
+import { strings } from '../locales/index.js';
 import { validateForm } from './validateForm.js';
 import { validateItems } from './validateItems.js';
 import { validateReminder } from './validateReminder.js';
@@ -130,16 +131,17 @@ export function buildBoxSave(box, form) {
 }
 
 /** Maps each invalid field name or item id to its message, in the order in which the form shows them. */
-export function validateBoxForm(box, form) {
+export function validateBoxForm(box, form, { hasPro }) {
   const editedBox = applyBoxForm(box, form);
-  const { addedItems, updatedItems, reminder } = buildBoxSave(box, form);
+  const { addedItems, updatedItems, addedAttachments, reminder } = buildBoxSave(box, form);
   const changedItemIds = new Set([...addedItems, ...updatedItems].map(({ id }) => id));
   const { name, ...otherFieldErrors } = validateForm(boxFieldsSchema, editedBox).errors;
   const errors = {
     name,
     ...validateItems(editedBox.items.filter(({ id }) => changedItemIds.has(id))),
     ...otherFieldErrors,
-    reminder: reminder && validateReminder(reminder),
+    reminder: reminder && (hasPro ? validateReminder(reminder) : strings.pro.reminder.requiresPro),
+    attachments: addedAttachments.length > 0 && !hasPro && strings.pro.attachments.requiresPro,
   };
   return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
 }

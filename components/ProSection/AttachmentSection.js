@@ -7,7 +7,7 @@ import Button from '../Button';
 import FieldError from '../FieldError';
 import FeatureHeader from './FeatureHeader';
 
-export default function AttachmentSection({ hasPro, attachments, onAdd, onRemove }) {
+export default function AttachmentSection({ hasPro, attachments, error, onAdd, onRemove }) {
   const { title, description } = PRO_BENEFITS.attachments;
   const { add, formatUsage } = strings.pro.attachments;
   const { pickAttachment, isPicking, errorMessage, clearError } = useAttachmentPicker(
@@ -28,7 +28,7 @@ export default function AttachmentSection({ hasPro, attachments, onAdd, onRemove
         hasPro={hasPro}
       />
       <AttachmentList attachments={attachments} onRemove={handleRemove} />
-      <FieldError message={errorMessage} />
+      <FieldError message={error ?? errorMessage} />
       {hasPro && (
         <Button
           variant="tinted"

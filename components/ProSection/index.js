@@ -21,6 +21,7 @@ export default function ProSection({
   reminderError,
   onReminderChange,
   attachments,
+  attachmentsError,
   onAddAttachment,
   onRemoveAttachment,
 }) {
@@ -40,6 +41,7 @@ export default function ProSection({
       <AttachmentSection
         hasPro={hasPro}
         attachments={attachments}
+        error={attachmentsError}
         onAdd={onAddAttachment}
         onRemove={onRemoveAttachment}
       />

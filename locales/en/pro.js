@@ -23,6 +23,7 @@ export default {
     notePlaceholder: 'Optional',
     schedule: 'The email goes out at 9:00 that morning.',
     scheduleToday: "The email goes out at 9:00, or right away if that's past.",
+    requiresPro: 'Setting a reminder needs Pro. Clear it to save your other changes.',
     ownerOnly: "Only the box's owner can change the reminder.",
     states: {
       scheduled: 'Email at 9:00',
@@ -34,6 +35,7 @@ export default {
   attachments: {
     add: 'Add file',
     openHint: 'Opens the share sheet',
+    requiresPro: 'Adding files needs Pro. Remove the new ones to save your other changes.',
     notOnDevice: "This file isn't on your phone yet.",
     uploadStates: { pending: 'Waiting to upload', failed: "Couldn't upload" },
     formatUsage: (count) => `${count} of ${MAX_ATTACHMENTS_PER_BOX} files, up to 20 MB each`,

@@ -68,7 +68,7 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
           {...notesFocus.focusHandlers}
         />
       </ScrollTarget>
-      <ScrollTarget revealRequest={getRevealRequest('reminder')}>
+      <ScrollTarget revealRequest={getRevealRequest('reminder') || getRevealRequest('attachments')}>
         <ProSection
           boxId={boxId}
           role={values.role}
@@ -76,6 +76,7 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
           reminderError={errors.reminder}
           onReminderChange={createSetter('reminder')}
           attachments={values.attachments}
+          attachmentsError={errors.attachments}
           onAddAttachment={(attachment) =>
             updateForm((form) => addRecords(form, 'attachments', [attachment]))
           }

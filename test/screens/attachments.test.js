@@ -2,8 +2,9 @@
 import { Buffer } from 'node:buffer';
 import { randomBytes, randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { runSyncCycle } from '../../store';
 import { queueDocument } from '../mocks/expo-document-picker';
 import { reset as deleteDeviceFiles } from '../mocks/expo-file-system';
 import { getSharedFiles } from '../mocks/expo-sharing';
@@ -195,4 +196,15 @@ test("a Pro editor finds a free owner's box locked, with no upgrade button", asy
 
   expect(screen.getByText("These unlock when the box's owner has Pro.")).toBeOnTheScreen();
   expect(screen.queryByText(/Add file|Upgrade to Pro/)).toBeNull();
+});
+
+test('a file that was picked before Pro lapsed is named as the reason that a save fails', async () => {
+  const { store } = await renderEdit();
+  await pickFile();
+  await backend.setPro(owner.email, false);
+  await act(() => store.dispatch(runSyncCycle()));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+
+  expect(await screen.findByText(/^Adding files needs Pro/)).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ test('an added row that is left blank is not saved', () => {
 test('an added row with a quantity but no name is an error', () => {
   const form = addRecords(FORM, 'items', [{ id: 'unnamed', name: '', quantity: 4 }]);
 
-  assert.deepEqual(validateBoxForm(BOX, form), { unnamed: 'Enter a name.' });
+  assert.deepEqual(validateBoxForm(BOX, form, { hasPro: false }), { unnamed: 'Enter a name.' });
 });
 
 test('an edited item that another device deleted leaves the form', () => {
@@ -58,7 +58,13 @@ test('an edited item that another device deleted leaves the form', () => {
 test('an unchanged reminder in the past does not prevent a save', () => {
   const box = { ...BOX, reminder: { dueDate: '2001-01-01', note: null, state: 'sent' } };
 
-  assert.deepEqual(validateBoxForm(box, FORM), {});
+  assert.deepEqual(validateBoxForm(box, FORM, { hasPro: true }), {});
+});
+
+test('a new reminder is an error without Pro', () => {
+  const form = setFields(FORM, { reminder: { dueDate: '2099-01-01', note: null } });
+
+  assert.match(validateBoxForm(BOX, form, { hasPro: false }).reminder, /needs Pro/);
 });
 
 test('a failed reminder that is set again with equal values is saved', () => {

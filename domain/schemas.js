@@ -14,7 +14,7 @@ import {
   MIN_QUANTITY,
 } from './limits.js';
 import { SHARE_ROLES } from './permissions.js';
-import { normalizeLine } from './text.js';
+import { normalizeDigits, normalizeLine } from './text.js';
 
 // Optional multi-line text. A blank value is stored as null.
 function createNoteSchema(maxLength) {
@@ -34,15 +34,16 @@ export const passwordSchema = z.string().normalize('NFC').min(MIN_PASSWORD_LENGT
 
 export const emailSchema = z
   .string()
+  .normalize('NFKC')
   .overwrite(normalizeLine)
   .toLowerCase()
   .min(1)
   .max(MAX_EMAIL_LENGTH)
-  .pipe(z.email({ pattern: /^[^\s@",;:<>()[\]\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u }));
+  .pipe(z.email({ pattern: /^[^\s\p{Cf}@",;:<>()[\]\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u }));
 
 export const verificationCodeSchema = z
   .string()
-  .overwrite((code) => code.normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((code) => normalizeDigits(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/);
 
 export const boxFieldsSchema = z.object({

@@ -8,5 +8,5 @@ export const TERM_KINDS = Object.keys(TERM_COLLECTIONS);
 
 /** Terms of one owner and kind with equal keys are the same term. Accents stay: they distinguish words. */
 export function getTermKey(name) {
-  return normalizeLine(name).toLowerCase();
+  return normalizeLine(name).toLowerCase().replace(/[‘’]/g, "'");
 }

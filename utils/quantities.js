@@ -1,9 +1,10 @@
 // Parsing and arithmetic for item quantities in forms, where invalid input stays text until it is corrected.
 import { MAX_QUANTITY, MIN_QUANTITY } from '../domain/limits.js';
+import { normalizeDigits } from '../domain/text.js';
 
 /** Returns the integer in `text`, or `text` itself if it is not one, so that validation reports it. */
 export function parseQuantity(text) {
-  const digits = text.normalize('NFKC').trim();
+  const digits = normalizeDigits(text);
   return /^\d+$/.test(digits) ? Number(digits) : text;
 }
 

@@ -4,8 +4,8 @@ import pluralize from 'pluralize';
 import { foldText } from '../domain/text.js';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
-// Apostrophes, hyphens, and the invisible soft hyphens, joiners, direction marks and emoji selectors.
-const IGNORED_CHARACTER_PATTERN = /[\ufe0f'`\-\u00ad\u200c-\u200f\u202a-\u202e]/g;
+// Apostrophes, hyphens, and the invisible joiners and emoji selectors.
+const IGNORED_CHARACTER_PATTERN = /[\ufe0f'`\-\u200c-\u200d]/g;
 const OUTER_PUNCTUATION_PATTERN = /^[",.;:!?]+|[",.;:!?]+$/g;
 const BOX_NUMBER_PATTERN = /^(?:box ?)?(?:#|no\.?|number)? ?(\d+)\.?$/;
 const ENGLISH_WORD_PATTERN = /^[a-z]{3,}$/;

@@ -2,7 +2,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { boxFieldsSchema, credentialsSchema, itemFieldsSchema, shareSchema } from '../../domain/schemas.js';
+import {
+  boxFieldsSchema,
+  credentialsSchema,
+  itemFieldsSchema,
+  shareSchema,
+  verificationCodeSchema,
+} from '../../domain/schemas.js';
 import { validateFields } from '../../domain/validateFields.js';
 
 test('a box name is trimmed', () => {
@@ -34,6 +40,20 @@ for (const quantity of [0, 2.5, 10_000, '3', NaN]) {
 test('an email address is trimmed and lower-cased', () => {
   const { values } = validateFields(shareSchema, { email: ' Viewer@Example.COM ', role: 'viewer' });
   assert.equal(values.email, 'viewer@example.com');
+});
+
+for (const [description, email] of [
+  ['a leading direction mark', '\u200eviewer@example.com'],
+  ['a direction embedding', '\u202aviewer@example.com\u202c'],
+  ['full-width characters', 'ｖｉｅｗｅｒ＠example．com'],
+]) {
+  test(`an email address with ${description} equals the plain address`, () => {
+    assert.equal(validateFields(shareSchema, { email, role: 'viewer' }).values.email, 'viewer@example.com');
+  });
+}
+
+test('a verification code may be typed in Arabic digits', () => {
+  assert.equal(verificationCodeSchema.parse('٠١٢ ٧٨٩'), '012789');
 });
 
 for (const email of ['viewer', 'viewer@example', 'a@example.com, b@example.com', 'A <a@example.com>']) {

@@ -16,6 +16,7 @@ const FOLDING_CASES = [
   ['İĞNE', 'igne'],
   ['ＵＳＢ\u00a0 cable ', 'usb cable'],
   ['ガラス', 'ガラス'],
+  ['٨ ۴۲ १० ৯', '8 42 10 9'],
 ];
 
 for (const [input, expected] of FOLDING_CASES) {
@@ -26,6 +27,14 @@ for (const [input, expected] of FOLDING_CASES) {
 
 test('normalizeLine replaces line breaks and control characters with one space', () => {
   assert.equal(normalizeLine('\ufeff Winter\r\n\u0000clothes\t'), 'Winter clothes');
+});
+
+test('normalizeLine removes direction marks and soft hyphens', () => {
+  assert.equal(normalizeLine('\u202aWin\u00adter\u202c \u200e'), 'Winter');
+});
+
+test('normalizeLine keeps the joiners of an emoji sequence', () => {
+  assert.equal(normalizeLine('👩\u200d🔧'), '👩\u200d🔧');
 });
 
 test('normalizeLine is idempotent', () => {
@@ -39,6 +48,10 @@ test('normalizeLine is idempotent', () => {
 
 test('term keys ignore letter case and white space', () => {
   assert.equal(getTermKey(' Top  SHELF'), getTermKey('top shelf'));
+});
+
+test('term keys ignore the shape of an apostrophe', () => {
+  assert.equal(getTermKey('Kid’s room'), getTermKey("Kid's room"));
 });
 
 test('term keys distinguish words that differ in an accent', () => {

@@ -1,5 +1,6 @@
 // Gets photos from the camera or the library as upright JPEG files of at most MAX_PHOTO_SIDE_PIXELS.
-// Each function resolves to an array of `{ id, uri, width, height }`, which is empty if the user cancels.
+// Each function resolves to `{ images, errors }`: `{ id, uri, width, height }` for each converted photo, and an
+// error for each other one. Both are empty if the user cancels.
 import { randomUUID } from 'expo-crypto';
 import { SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
@@ -35,8 +36,15 @@ async function saveJpeg(image) {
 // Assets are converted in sequence, so that only one bitmap is in memory.
 async function convertResult(result) {
   const images = [];
-  for (const { uri } of result?.assets ?? []) images.push(await saveJpeg(await decodePhoto(uri)));
-  return images;
+  const errors = [];
+  for (const { uri } of result?.assets ?? []) {
+    try {
+      images.push(await saveJpeg(await decodePhoto(uri)));
+    } catch (error) {
+      errors.push(error);
+    }
+  }
+  return { images, errors };
 }
 
 async function launchCamera() {

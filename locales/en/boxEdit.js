@@ -24,6 +24,7 @@ export default {
     take: 'Take a photo',
     choose: 'Choose photos from library',
     formatRemoveLabel: (number) => `Remove photo ${number}`,
+    formatFailedCount: (count) => (count === 1 ? "Couldn't add 1 photo" : `Couldn't add ${count} photos`),
   },
   cameraDenied: {
     title: 'Camera access is off',

@@ -117,6 +117,17 @@ test('several library photos can be added, and a removed one is not saved', asyn
   expect(selectBoxById(store.getState(), box.id).photos).toMatchObject([{ width: 200 }]);
 });
 
+test('a damaged photo among several is reported, and the others are added', async () => {
+  await openEditForm();
+  const buffer = await createBlankImage().jpeg().toBuffer();
+  queueImages({ buffer }, { buffer: buffer.subarray(0, 10) }, { buffer });
+
+  await pressButton('Choose photos from library');
+
+  expect(await screen.findByLabelText('Remove photo 2')).toBeOnTheScreen();
+  expect(screen.getByText("Couldn't add 1 photo")).toBeOnTheScreen();
+});
+
 test.each([
   ['Name', '   ', 'Enter a name.'],
   ['Item name', 'W'.repeat(81), 'Use at most 80 characters.'],

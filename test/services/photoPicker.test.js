@@ -11,8 +11,8 @@ import { createBlankImage } from '../support/scanSteps';
 
 async function convertImage(asset) {
   queueImages(asset);
-  const [image] = await pickLibraryImages({ allowsMultipleSelection: false });
-  return sharp(readFileSync(fileURLToPath(image.uri))).metadata();
+  const { images } = await pickLibraryImages({ allowsMultipleSelection: false });
+  return sharp(readFileSync(fileURLToPath(images[0].uri))).metadata();
 }
 
 test('a HEIF photo becomes a JPEG', async () => {

@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
   photo: { width: 72, height: 72, borderRadius: RADIUS.thumbnail, alignSelf: 'flex-start' },
   details: { flex: 1, gap: 2 },
   titleRow: { flexDirection: 'row', gap: 6 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   star: { marginTop: 2 },
   captionRow: { flexDirection: 'row', gap: 5 },
   location: { flexShrink: 1 },

@@ -44,7 +44,8 @@ export function useReviewConfirmation(editor, destination) {
     if (destination === 'form') {
       navigateBack();
     } else {
-      showToast({ title: getSavedMessage(changes) });
+      const hasChanges = Object.values(changes).some((records) => records.length > 0);
+      if (hasChanges) showToast({ title: getSavedMessage(changes) });
       router.dismissTo(`/box/${boxId}`);
     }
     await dispatch(deleteReview(boxId));

@@ -35,7 +35,7 @@ export default function Review({ review, boxItems, destination }) {
   const [isPhotoEnlarged, setIsPhotoEnlarged] = useState(false);
 
   const isFirstScan = isScanning && editor.rows.length === 0;
-  const confirmLabel = isFirstScan ? null : getConfirmLabel(changes);
+  const confirmLabel = isFirstScan ? strings.suggestions.confirm.pending : getConfirmLabel(changes);
   const hasItemChanges = changes.addedItems.length + changes.updatedItems.length > 0;
 
   const photoPanel = (
@@ -71,9 +71,9 @@ export default function Review({ review, boxItems, destination }) {
       </AutoScrollView>
       <StickyFooter>
         <Button
-          variant={confirmLabel && !hasItemChanges ? 'secondary' : 'primary'}
-          label={confirmLabel ?? strings.suggestions.confirm.none}
-          isDisabled={confirmLabel === null || isScanning || pendingPoints.length > 0}
+          variant={isFirstScan || hasItemChanges ? 'primary' : 'secondary'}
+          label={confirmLabel}
+          isDisabled={isScanning || pendingPoints.length > 0}
           isBusy={isConfirming}
           onPress={confirmReview}
         />

@@ -6,28 +6,42 @@ import CompactChip from '../../components/CompactChip';
 import { strings } from '../../locales';
 import { clampQuantity, sumQuantities } from '../../utils/quantities';
 
-const { formatExistingBadge, formatPhotoCountBadge, formatReplaceQuantity, formatSumQuantity } =
-  strings.suggestions;
+const {
+  formatExistingBadge,
+  formatPhotoCountBadge,
+  formatReplaceQuantity,
+  formatSumQuantity,
+  formatAddQuantity,
+} = strings.suggestions;
 
-export default function RowQuantityChoices({ row, onChange }) {
+export default function RowQuantityChoices({ row, photoCount, onChange }) {
   const countsPerPhoto = Object.values(row.countsByPhotoId);
   return (
     <>
       {countsPerPhoto.length > 1 && (
-        <PhotoCountChoice row={row} countsPerPhoto={countsPerPhoto} onChange={onChange} />
+        <PhotoCountChoice
+          row={row}
+          countsPerPhoto={countsPerPhoto}
+          photoCount={photoCount}
+          onChange={onChange}
+        />
       )}
       {row.existingItem && <ExistingItemChoice row={row} onChange={onChange} />}
     </>
   );
 }
 
-function PhotoCountChoice({ row, countsPerPhoto, onChange }) {
+function PhotoCountChoice({ row, countsPerPhoto, photoCount, onChange }) {
   const totalCount = sumQuantities(countsPerPhoto);
   const isSummed = row.quantity === totalCount;
 
   return (
     <View style={styles.line}>
-      <Badge tone="warning" icon="copy-outline" label={formatPhotoCountBadge(countsPerPhoto.length)} />
+      <Badge
+        tone="warning"
+        icon="copy-outline"
+        label={formatPhotoCountBadge(countsPerPhoto.length, photoCount)}
+      />
       <CompactChip
         label={formatSumQuantity(totalCount)}
         isSelected={isSummed}
@@ -55,10 +69,7 @@ function ExistingItemChoice({ row, onChange }) {
             {...getToggleProps('replace')}
           />
         )}
-        <CompactChip
-          label={formatSumQuantity(sumQuantities([existingQuantity, row.quantity]))}
-          {...getToggleProps('add')}
-        />
+        <CompactChip label={formatAddQuantity(clampQuantity(row.quantity))} {...getToggleProps('add')} />
       </View>
     </View>
   );

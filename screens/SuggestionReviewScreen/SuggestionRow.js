@@ -115,7 +115,7 @@ export default function SuggestionRow({ row, editor, error }) {
           </View>
           {isNarrow && stepper}
         </View>
-        <RowQuantityChoices row={row} onChange={changeRow} />
+        <RowQuantityChoices row={row} photoCount={editor.photos.length} onChange={changeRow} />
         {error && (
           <View style={styles.error}>
             <FieldError message={error} />

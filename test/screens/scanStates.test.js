@@ -57,7 +57,7 @@ test('Cancel stops the scan and keeps the photo for Retry', async () => {
   await pickPhoto(SCAN_LABEL);
 
   await pressButton('Cancel');
-  await screen.findByText('Scan cancelled');
+  await screen.findByText('Scan canceled');
   await backend.setFaults([]);
   await pressButton('Retry');
 

@@ -48,6 +48,25 @@ test('one press updates the quantity of an existing item and leaves the other it
   await waitForServerBox(account, { items: [{ id: box.items[0].id, quantity: 3 }, { name: 'Teapot' }] });
 });
 
+test('a review with nothing to add ends with Done', async () => {
+  const { box } = await scanBox(backend, [HAMMER], { items: [{ name: 'Hammer' }] });
+  await pressCheckbox('Keep as a box photo');
+
+  await pressButton('Done');
+
+  await waitForPathname(`/box/${box.id}`);
+  expect(await screen.findByRole('button', { name: SCAN_LABEL })).toBeOnTheScreen();
+});
+
+test('one press adds the scanned mugs to those in the box', async () => {
+  const { account } = await scanBox(backend, [MUGS], { items: [{ name: 'Mug', quantity: 2 }] });
+
+  await pressCheckbox('Add 3 more');
+  await pressButton('Update 1 item');
+
+  await waitForServerBox(account, { items: [{ name: 'Mug', quantity: 5 }] });
+});
+
 test('the same mugs in a second photo stay one row with the larger count', async () => {
   await scanBox(backend, [MUGS]);
 

@@ -1,4 +1,4 @@
-// Returns the label of the review's main button for `changes`, or null if there is nothing to confirm.
+// Returns the label of the review's main button for `changes`.
 import { strings } from '../../locales/index.js';
 
 export function getConfirmLabel({ addedItems, updatedItems, addedPhotos }) {
@@ -8,5 +8,5 @@ export function getConfirmLabel({ addedItems, updatedItems, addedPhotos }) {
   }
   if (addedItems.length > 0) return formatAdd(addedItems.length);
   if (updatedItems.length > 0) return formatUpdate(updatedItems.length);
-  return addedPhotos.length > 0 ? formatPhotosOnly(addedPhotos.length) : null;
+  return addedPhotos.length > 0 ? formatPhotosOnly(addedPhotos.length) : strings.common.done;
 }

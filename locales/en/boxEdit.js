@@ -1,4 +1,6 @@
 // Strings of the box form, its item and photo controls, and the notice about unfinished work.
+import errors from './errors.js';
+
 export default {
   newTitle: 'New box',
   editTitle: 'Edit box',
@@ -38,11 +40,8 @@ export default {
     keepEditing: 'Keep editing',
   },
   notEditable: {
-    missing: {
-      title: "This box isn't available",
-      message: 'It was deleted, or it is no longer shared with you.',
-    },
-    trashed: { title: 'This box is in the trash', message: 'Restore it from Trash to change it.' },
+    missing: errors.noAccess,
+    trashed: { title: 'This box is in your trash', message: 'Restore it from Trash to change it.' },
     readOnly: { title: 'You can only view this box', message: 'Ask its owner to make you an editor.' },
     action: 'Go back',
   },

@@ -13,11 +13,11 @@ export default {
   },
   empty: {
     title: 'No boxes yet – add your first box',
-    message: 'Name it, photograph what is inside and stick on its QR label.',
+    message: "Name it, photograph what's inside and stick on its QR label.",
     action: 'Add your first box',
   },
   noMatches: {
-    title: 'No box matches',
+    title: 'Nothing found',
     message: 'To find something inside a box, use the Search tab.',
   },
   refreshFailed: { title: "Couldn't refresh", message: 'Showing what is saved on this phone.' },

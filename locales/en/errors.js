@@ -10,13 +10,15 @@ import {
   MIN_QUANTITY,
 } from '../../domain/limits.js';
 
+const NO_ACCESS_TITLE = "You don't have access to this box";
+
 export default {
-  unexpected: 'Something went wrong. Please try again.',
+  unexpected: 'Something went wrong. Try again.',
   byCode: {
     network_error: 'Needs connection',
     timeout: 'Needs connection',
     storage_error: "Couldn't save on this phone. Free up some space and try again.",
-    unauthenticated: 'Please sign in again.',
+    unauthenticated: 'Sign in again.',
     invalid_credentials: 'Wrong email or password.',
     invalid_code: 'That code is wrong or has expired.',
     invalid_due_date: 'Choose today or a later date.',
@@ -24,7 +26,7 @@ export default {
     email_not_verified: 'Confirm your email address first.',
     own_email: "That's your own email address.",
     name_taken: 'That name is already in use.',
-    forbidden: "You don't have access to this box",
+    forbidden: NO_ACCESS_TITLE,
     deleted: 'That has been deleted.',
     not_trashed: 'That box is no longer in the trash.',
     pro_required: 'This needs Underlid Pro.',
@@ -54,6 +56,10 @@ export default {
       tooLong: `Use at most ${MAX_PASSWORD_LENGTH} characters.`,
     },
     code: { invalid: 'Enter the 6-digit code.' },
+  },
+  noAccess: {
+    title: NO_ACCESS_TITLE,
+    message: 'Ask its owner to share it with you. It may also have been deleted.',
   },
   loadFailed: {
     title: "Couldn't open your boxes",

@@ -37,7 +37,7 @@ export default {
         ? `${columnCount * rowCount} per ${page.name} sheet · ${formatSize(label, displayUnit)}`
         : formatSize(label, displayUnit),
     formatFirstSlot: (slotNumber) => `Start at label ${slotNumber}`,
-    firstSlotHint: 'Part-used sheet? Tap its first free label below.',
+    firstSlotHint: 'Partly used sheet? Tap its first free label below.',
     earlierSlot: 'Start one label earlier',
     laterSlot: 'Start one label later',
   },
@@ -48,11 +48,11 @@ export default {
     previousPage: 'Previous page',
     nextPage: 'Next page',
     hints: {
-      sheet: 'Print one-sided at 100%, not "Fit to page".',
+      sheet: 'Print one-sided at 100%, not “Fit to page”.',
       thermal: "Printer not listed? Share the PDF to the printer's own app.",
     },
   },
   print: 'Print',
   share: 'Share PDF',
-  outputFailed: "Couldn't print or share the labels. Please try again.",
+  outputFailed: "Couldn't print or share the labels. Try again.",
 };

@@ -23,10 +23,9 @@ export default {
   remove: 'Remove access',
   removed: 'Access removed',
   offlineMessage: "You can invite people and change their access when you're back online.",
-  trashedMessage: 'This box is in the trash, so nobody else sees it until you restore it.',
+  trashedMessage: 'This box is in your trash, so nobody else sees it until you restore it.',
   notOwnerTitle: 'Only the owner can share this box',
   formatNotOwnerMessage: (ownerEmail, role) =>
     `You're ${ROLE_PHRASES[role]}. Ask ${ownerEmail} to invite someone.`,
-  noAccessMessage: 'It may have been deleted, or its owner stopped sharing it.',
   goBack: 'Go back',
 };

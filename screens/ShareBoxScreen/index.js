@@ -14,13 +14,7 @@ import { selectBoxById } from '../../store';
 import SharingControls from './SharingControls';
 
 function describeRestriction(box) {
-  if (!box) {
-    return {
-      icon: 'lock-closed-outline',
-      title: strings.errors.byCode.forbidden,
-      message: strings.share.noAccessMessage,
-    };
-  }
+  if (!box) return { icon: 'lock-closed-outline', ...strings.errors.noAccess };
   return {
     icon: 'people-outline',
     title: strings.share.notOwnerTitle,

@@ -92,7 +92,7 @@ test('the form gives way to an explanation when the box becomes inaccessible', a
   await owner.request('POST', `/boxes/${box.id}/trash`);
   await act(() => store.dispatch(runSyncCycle()));
 
-  expect(screen.getByText("This box isn't available")).toBeOnTheScreen();
+  expect(screen.getByText("You don't have access to this box")).toBeOnTheScreen();
 });
 
 test('the draft of an inaccessible box can be discarded but not continued', async () => {

@@ -114,7 +114,7 @@ describe('the filter', () => {
   test('says so when nothing matches', async () => {
     await renderBoxes('Books');
     typeFilter('kayak');
-    expect(screen.getByText('No box matches')).toBeVisible();
+    expect(screen.getByText('Nothing found')).toBeVisible();
   });
 });
 

@@ -6,7 +6,7 @@ import { cancelNextPrint, failNextRender, getPrintJobs } from '../mocks/expo-pri
 import { getSharedFiles } from '../mocks/expo-sharing';
 import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
 
-const FAILURE_MESSAGE = "Couldn't print or share the labels. Please try again.";
+const FAILURE_MESSAGE = "Couldn't print or share the labels. Try again.";
 
 const backend = setUpBackend();
 let account;

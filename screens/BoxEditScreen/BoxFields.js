@@ -8,7 +8,6 @@ import ProSection from '../../components/ProSection';
 import ScrollTarget from '../../components/ScrollTarget';
 import TermPicker from '../../components/TermPicker';
 import TextField from '../../components/TextField';
-import { useInputFocus } from '../../hooks/useInputFocus';
 import { strings } from '../../locales';
 import { addRecords, removeRecord, setFields } from '../../utils/boxForm';
 import ItemsField from './ItemsField';
@@ -24,8 +23,6 @@ function TermField({ kind, field, values, updateForm }) {
 }
 
 function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
-  const notesFocus = useInputFocus();
-
   const createSetter = (field) => (value) => updateForm((form) => setFields(form, { [field]: value }));
   const createRemover = (collection) => (id) => updateForm((form) => removeRecord(form, collection, id));
   const getRevealRequest = (field) => firstError?.key === field && firstError;
@@ -57,7 +54,7 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
         <TermField kind="tag" field="tagIds" values={values} updateForm={updateForm} />
         <FieldError message={errors.tagIds} />
       </ScrollTarget>
-      <ScrollTarget isFocused={notesFocus.isFocused} revealRequest={getRevealRequest('notes')}>
+      <ScrollTarget revealRequest={getRevealRequest('notes')}>
         <TextField
           label={strings.boxEdit.notes}
           placeholder={strings.boxEdit.notesPlaceholder}
@@ -65,7 +62,6 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
           error={errors.notes}
           onChangeText={createSetter('notes')}
           multiline
-          {...notesFocus.focusHandlers}
         />
       </ScrollTarget>
       <ScrollTarget revealRequest={getRevealRequest('reminder') || getRevealRequest('attachments')}>

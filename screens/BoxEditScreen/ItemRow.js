@@ -1,6 +1,6 @@
 // One item of the box form: its name, quantity and note.
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import BaseTextInput from '../../components/BaseTextInput';
 import Divider from '../../components/Divider';
@@ -16,12 +16,11 @@ import { useInputFocus } from '../../hooks/useInputFocus';
 import { strings } from '../../locales';
 import { removeRecord, updateItem } from '../../utils/boxForm';
 
-function ItemRow({ item, error, revealRequest, isActive, updateForm, onActivate, onAddNext }) {
+function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, onActivate, onAddNext }) {
   const { isFocused, focusHandlers } = useInputFocus(() => onActivate(item.id));
   const [isTypingName, setIsTypingName] = useState(false);
   const { unnamed, notePlaceholder, formatNoteLabel, formatRemoveLabel } = strings.boxEdit.items;
   const spokenName = item.name || unnamed;
-  const nextRowProps = onAddNext && item.name !== '' && { enterKeyHint: 'next', onSubmitEditing: onAddNext };
 
   function changeItem(fields) {
     updateForm((form) => updateItem(form, { id: item.id, ...fields }));
@@ -32,6 +31,25 @@ function ItemRow({ item, error, revealRequest, isActive, updateForm, onActivate,
     changeItem({ name });
   }
 
+  const controls = (
+    <>
+      {' '}
+      <QuantityStepper
+        itemName={spokenName}
+        value={item.quantity}
+        onChange={(quantity) => changeItem({ quantity })}
+        {...focusHandlers}
+      />
+      <IconButton
+        icon="close"
+        size={20}
+        color="mutedText"
+        label={formatRemoveLabel(spokenName)}
+        onPress={() => updateForm((form) => removeRecord(form, 'items', item.id))}
+      />
+    </>
+  );
+
   return (
     <ScrollTarget isFocused={isFocused} revealRequest={revealRequest}>
       <View style={styles.mainLine}>
@@ -39,23 +57,14 @@ function ItemRow({ item, error, revealRequest, isActive, updateForm, onActivate,
           value={item.name}
           autoFocus={isActive}
           onChangeText={(name) => changeName(name, { isTyped: true })}
-          {...nextRowProps}
+          // The hint does not depend on the text, because iOS does not relabel an open keyboard.
+          enterKeyHint={onAddNext ? 'next' : 'done'}
+          onSubmitEditing={onAddNext && item.name !== '' ? onAddNext : Keyboard.dismiss}
           {...focusHandlers}
         />
-        <QuantityStepper
-          itemName={spokenName}
-          value={item.quantity}
-          onChange={(quantity) => changeItem({ quantity })}
-          {...focusHandlers}
-        />
-        <IconButton
-          icon="close"
-          size={20}
-          color="mutedText"
-          label={formatRemoveLabel(spokenName)}
-          onPress={() => updateForm((form) => removeRecord(form, 'items', item.id))}
-        />
+        {!isNarrow && controls}
       </View>
+      {isNarrow && <View style={styles.controlsLine}>{controls}</View>}
       {isActive && isTypingName && (
         <NameCompletions text={item.name} onSelect={(name) => changeName(name, { isTyped: false })} />
       )}
@@ -85,6 +94,7 @@ export default memo(ItemRow);
 
 const styles = StyleSheet.create({
   mainLine: { paddingLeft: 16, paddingVertical: 2, flexDirection: 'row', alignItems: 'center' },
+  controlsLine: { paddingLeft: 11, flexDirection: 'row', justifyContent: 'space-between' },
   note: {
     minHeight: MIN_TOUCH_SIZE,
     marginTop: -6,

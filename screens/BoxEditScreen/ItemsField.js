@@ -1,6 +1,6 @@
 // The items of the box form, below the button that scans a photo for them.
 import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -13,10 +13,13 @@ import { addRecords } from '../../utils/boxForm';
 import ItemRow from './ItemRow';
 
 const INITIAL_ROW_COUNT = 10;
+// Below this window width, in units of the font scale, a row's controls move under its name.
+const MIN_SINGLE_LINE_WIDTH = 290;
 
 export default function ItemsField({ boxId, isNew, items, errors, firstError, updateForm }) {
   const palette = usePalette();
   const { createId } = useServices();
+  const { width, fontScale } = useWindowDimensions();
   const [activeItemId, setActiveItemId] = useState(null);
   // False in the first render, so the screen opens before the rows below its bottom edge are drawn.
   const shouldRenderAllRows = useDeferredValue(true, false);
@@ -40,6 +43,7 @@ export default function ItemsField({ boxId, isNew, items, errors, firstError, up
             error={errors[item.id]}
             revealRequest={firstError?.key === item.id && firstError}
             isActive={item.id === activeItemId}
+            isNarrow={width / fontScale < MIN_SINGLE_LINE_WIDTH}
             updateForm={updateForm}
             onActivate={setActiveItemId}
             onAddNext={index === items.length - 1 ? addBlankItem : undefined}

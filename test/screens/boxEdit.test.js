@@ -101,6 +101,14 @@ test('the return key in the last item starts the next one', async () => {
   expect(screen.getAllByLabelText('Item name')[1].props).toMatchObject({ value: '', autoFocus: true });
 });
 
+test('the return key of a new item reads Next before a name is typed', async () => {
+  await openEditForm();
+
+  await pressButton('Add item');
+
+  expect(screen.getByLabelText('Item name')).toHaveProp('enterKeyHint', 'next');
+});
+
 test('several library photos can be added, and a removed one is not saved', async () => {
   const { box, store } = await openEditForm();
   queueImages(

@@ -9,6 +9,7 @@ import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -20,7 +21,7 @@ import { initializeStore, selectSessionStatus } from '../store';
 import FailureScreen from './FailureScreen';
 
 // The default on iOS and Android. Without it, a browser keeps inactive tabs drawn and focusable behind the active one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const FONT_SOURCES = {
   Inter_400Regular,

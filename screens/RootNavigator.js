@@ -10,18 +10,17 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useDispatch, useSelector } from 'react-redux';
 
 import NavigationTheme from '../components/NavigationTheme';
 import Toast from '../components/Toast';
 import { useLabelLinks } from '../hooks/useLabelLinks';
 import { strings } from '../locales';
+import { configureScreens } from '../services/configureScreens';
 import { initializeStore, selectSessionStatus } from '../store';
 import FailureScreen from './FailureScreen';
 
-// The default on iOS and Android. Without it, a browser keeps inactive tabs drawn and focusable behind the active one.
-if (Platform.OS === 'web') enableScreens();
+configureScreens();
 
 const FONT_SOURCES = {
   Inter_400Regular,

@@ -1,0 +1,2 @@
+// iOS and Android detach inactive tabs by default.
+export function configureScreens() {}

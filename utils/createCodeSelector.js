@@ -2,7 +2,7 @@
 import { findBestCode, locateCode } from './codeGeometry.js';
 
 /** How long events are batched before a decision. No code can be nearer than one that covers the centre. */
-export const BATCH_DURATIONS_MS = { center: 0, frame: 200, outside: 400 };
+export const BATCH_DURATIONS_MS = { center: 0, frame: 150, outside: 400 };
 
 /** A selected code can be selected again once the running camera has reported nothing for this long. */
 export const IDLE_TIMEOUT_MS = 2500;

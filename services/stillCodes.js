@@ -1,12 +1,15 @@
 // Reads QR codes from still images: a picture from the running camera, or a photo from the library.
 import { scanFromURLAsync } from 'expo-camera';
 import { File } from 'expo-file-system';
-import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { convertToViewBounds, locateCode } from '../utils/codeGeometry';
+import { decodeImage } from './imageDecoder';
 
 const PICTURE_OPTIONS = { quality: 0.7, shutterSound: false };
+
+// Keeps every pixel of a 12-megapixel photo, which a distant label needs.
+const MAX_SCANNED_SIDE_PIXELS = 4096;
 
 /** Resolves to a result for every code that `camera` sees, in view coordinates, or to none if the capture fails. */
 export async function captureCameraResults(camera, viewSize) {
@@ -27,13 +30,10 @@ export async function pickPhotoCodes() {
   const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
   if (canceled) return null;
 
-  // Rendering applies the EXIF orientation, which the iOS decoder ignores when it reports bounds. The photo is
-  // not downscaled, because a distant label needs every pixel.
-  const context = ImageManipulator.manipulate(assets[0].uri);
-  const image = await context.renderAsync();
+  // Decoding applies the EXIF orientation, which the iOS code reader ignores when it reports bounds.
+  const image = await decodeImage(assets[0].uri, MAX_SCANNED_SIDE_PIXELS);
   const photo = await image.saveAsync();
   image.release();
-  context.release();
 
   const results = await scanFromURLAsync(photo.uri, ['qr']);
   return results.map((result) => locateCode(result, photo));

@@ -16,6 +16,12 @@ export function serializePull(db, { userId, since, now }) {
         userId,
         since,
       ),
+      deletedChildIds: db.getValues(
+        `SELECT id FROM deletedChildren
+         WHERE boxId IN (SELECT boxId FROM readableBoxes WHERE userId = ? AND revision > ?)`,
+        userId,
+        since,
+      ),
       ...getReadableTerms(db, userId),
     });
     const revisionsJson = db.getValue(

@@ -1,14 +1,29 @@
-// After the server is restored from a backup, queues again the user's boxes, items and files that it has lost.
+// After the server is restored from a backup, queues again the boxes, items and files that it has lost.
+// A record is lost if the server neither has it nor reports it as deleted.
+import { hasPermission } from '../../domain/permissions.js';
 import { describeAdditions } from '../describeBoxSave.js';
 import { appendChanges, describeBoxChange, describeTermChange } from '../queue.js';
 import { listTerms } from './diffPull.js';
 
 function findLostBoxes(boxesById, { boxRevisions, deletedBoxIds }) {
-  const isLost = (box) =>
-    box.id in boxRevisions ? boxRevisions[box.id] < box.revision : !deletedBoxIds.includes(box.id);
   return Object.values(boxesById)
-    .filter((box) => box.role === 'owner' && isLost(box))
+    .filter((box) => box.role === 'owner' && !(box.id in boxRevisions) && !deletedBoxIds.includes(box.id))
     .sort((first, second) => first.number - second.number);
+}
+
+function listChildIds(box) {
+  return [...box.items, ...box.photos, ...box.attachments].map((child) => child.id);
+}
+
+// Returns the pulled boxes that the user may edit and that have lost an item, photo or attachment.
+function findIncompleteBoxes(boxesById, { boxes, deletedChildIds }) {
+  const deletedIds = new Set(deletedChildIds);
+  return boxes
+    .filter((serverBox) => boxesById[serverBox.id] && hasPermission(serverBox.role, 'edit'))
+    .filter((serverBox) => {
+      const serverIds = new Set(listChildIds(serverBox));
+      return listChildIds(boxesById[serverBox.id]).some((id) => !serverIds.has(id) && !deletedIds.has(id));
+    });
 }
 
 function describeLostTerms(boxes, termsById, response) {
@@ -49,24 +64,21 @@ function describeLostBox(box, storedNames) {
 
 /**
  * Compares what the server had confirmed (`boxesById`, `termsById`) with `response`. The `unsettledChanges` of a
- * lost box are queued again after its recovery; resolves to their originals, which the caller removes.
+ * recovered box are queued again after its recovery; resolves to their originals, which the caller removes.
  */
 export async function recoverLostBoxes(session, { boxesById, termsById, unsettledChanges, response }) {
   const lostBoxes = findLostBoxes(boxesById, response);
-  if (lostBoxes.length === 0) return [];
+  const incompleteBoxes = findIncompleteBoxes(boxesById, response);
+  const recoveredBoxIds = new Set([...lostBoxes, ...incompleteBoxes].map((box) => box.id));
+  if (recoveredBoxIds.size === 0) return [];
 
   const storedNames = new Set((await session.services.fileStorage.describeFiles(session.userId)).names);
-  const serverBoxes = new Map(response.boxes.map((box) => [box.id, box]));
-  const lostBoxIds = new Set(lostBoxes.map((box) => box.id));
-  const requeuedChanges = unsettledChanges.filter((change) => lostBoxIds.has(change.boxId));
+  const requeuedChanges = unsettledChanges.filter((change) => recoveredBoxIds.has(change.boxId));
 
   await appendChanges(session, [
     ...describeLostTerms(lostBoxes, termsById, response),
-    ...lostBoxes.flatMap((box) =>
-      serverBoxes.has(box.id)
-        ? describeLostContents(box, serverBoxes.get(box.id), storedNames)
-        : describeLostBox(box, storedNames),
-    ),
+    ...lostBoxes.flatMap((box) => describeLostBox(box, storedNames)),
+    ...incompleteBoxes.flatMap((box) => describeLostContents(boxesById[box.id], box, storedNames)),
     ...requeuedChanges,
   ]);
   return requeuedChanges;

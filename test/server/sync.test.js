@@ -41,6 +41,21 @@ test('a deleted box is reported to its owner', async (t) => {
   assertProperties(await owner.pullChanges(box.revision), { deletedBoxIds: [box.id], boxRevisions: {} });
 });
 
+test('a deleted item is reported with its box', async (t) => {
+  const { owner, box, itemPath } = await setUpBox(t);
+  await owner.requestOrThrow('DELETE', itemPath);
+
+  assert.deepEqual((await owner.pullChanges(box.revision)).deletedChildIds, [box.items[0].id]);
+});
+
+test('a deleted item is not reported to a stranger', async (t) => {
+  const { backend, owner, itemPath } = await setUpBox(t);
+  const stranger = await backend.createAccount();
+  await owner.requestOrThrow('DELETE', itemPath);
+
+  assert.deepEqual((await stranger.pullChanges()).deletedChildIds, []);
+});
+
 test('items are ordered by creation time, then by arrival', async (t) => {
   const { owner, box, boxPath } = await setUpBox(t);
   for (const [name, changedAt] of Object.entries({ Z: 2000, A: 2000, M: 1000 })) {

@@ -10,6 +10,8 @@ import {
   createTerm,
   deleteBox,
   saveBox,
+  selectBoxById,
+  selectPendingChangeCount,
   selectRejectedChanges,
   selectTrashedBoxes,
   setFavorite,
@@ -24,7 +26,8 @@ import {
   setUpStoreTests,
 } from './support/fixtures.js';
 
-const { backend, createDevice, createUserWithDevice, createSharedBox } = await setUpStoreTests();
+const { backend, createDevice, createUserWithDevice, createSharedBox, createBoxOnTwoDevices } =
+  await setUpStoreTests();
 
 // Resolves to the function that makes the running server use the backup.
 async function createBackup(context) {
@@ -40,6 +43,17 @@ async function createBackup(context) {
     await rm(backupDirectory, { recursive: true });
   });
   return () => Object.assign(backend.db, restoredDatabase);
+}
+
+async function createBoxWithLostItem(context) {
+  const { account, device } = await createUserWithDevice();
+  const boxId = await addBox(device, 'Tools', { addedItems: [createItem('Saw')] });
+  await device.runSync();
+  const restoreBackup = await createBackup(context);
+  await device.dispatch(saveBox({ boxId, addedItems: [createItem('Nail')] }));
+  await device.runSync();
+  restoreBackup();
+  return { account, device, boxId };
 }
 
 async function syncAfterRestore(device) {
@@ -98,17 +112,77 @@ test('a box that was acknowledged but never pulled is recovered', async (context
 });
 
 test('items added to an older box since the backup are sent again', async (context) => {
+  const { account, device, boxId } = await createBoxWithLostItem(context);
+
+  await syncAfterRestore(device);
+
+  assert.deepEqual(listNames((await account.getBox(boxId)).items), ['Saw', 'Nail']);
+});
+
+const WRITES_AFTER_RESTORE = {
+  "the device's own pending change": ({ device, boxId }) =>
+    device.dispatch(saveBox({ boxId, fields: { name: 'Renamed' } })),
+  "another device's change": ({ account, boxId }) =>
+    account.requestOrThrow('PUT', `/boxes/${boxId}/favorite`),
+  'a change of Pro': ({ account }) => backend.setPro(account.email, true),
+};
+
+for (const [description, writeToBox] of Object.entries(WRITES_AFTER_RESTORE)) {
+  test(`a lost item is sent again after ${description} has advanced the box's revision`, async (context) => {
+    const { account, device, boxId } = await createBoxWithLostItem(context);
+
+    await writeToBox({ account, device, boxId });
+    await syncAfterRestore(device);
+
+    assert.deepEqual(listNames((await account.getBox(boxId)).items), ['Saw', 'Nail']);
+  });
+}
+
+test('a second device sends the photo that the first one never downloaded', async (context) => {
   const { account, device } = await createUserWithDevice();
-  const boxId = await addBox(device, 'Tools', { addedItems: [createItem('Saw')] });
-  await device.runSync();
   const restoreBackup = await createBackup(context);
-  await device.dispatch(saveBox({ boxId, addedItems: [createItem('Nail')] }));
+  const boxId = await addBox(device, 'Tools', { addedPhotos: [await importPhoto(device)] });
+  await device.runSync();
+  const deviceWithoutPhoto = await createDevice(account);
+
+  restoreBackup();
+  await syncAfterRestore(deviceWithoutPhoto);
+  await syncAfterRestore(device);
+
+  assert.equal((await account.getBox(boxId)).photos.length, 1);
+});
+
+test("an editor's device sends its lost photo again", async (context) => {
+  const { owner, boxId, device } = await createSharedBox('editor');
+  const restoreBackup = await createBackup(context);
+  await device.dispatch(saveBox({ boxId, addedPhotos: [await importPhoto(device)] }));
   await device.runSync();
 
   restoreBackup();
   await syncAfterRestore(device);
 
-  assert.deepEqual(listNames((await account.getBox(boxId)).items), ['Saw', 'Nail']);
+  assert.equal((await owner.getBox(boxId)).photos.length, 1);
+});
+
+test("a viewer's device queues nothing for a lost item", async (context) => {
+  const { owner, boxId, device } = await createSharedBox('viewer');
+  const restoreBackup = await createBackup(context);
+  await owner.requestOrThrow('POST', `/boxes/${boxId}/items`, createItem('Saw'));
+  await device.runSync();
+
+  restoreBackup();
+  await device.runSync();
+
+  assert.equal(device.select(selectPendingChangeCount), 0);
+});
+
+test('an item deleted on another device is not mistaken for a lost one', async () => {
+  const { account, boxId, itemId, firstDevice } = await createBoxOnTwoDevices();
+  await account.requestOrThrow('DELETE', `/boxes/${boxId}/items/${itemId}`);
+
+  await firstDevice.runSync();
+
+  assert.deepEqual(firstDevice.select(selectBoxById, boxId).items, []);
 });
 
 test("a member's device returns to the restored version of a shared box", async (context) => {

@@ -39,9 +39,9 @@ function getLanAddress() {
 
 function printInstructions() {
   const lanAddress = getLanAddress();
-  const deviceUrl = lanAddress
-    ? `exp://${lanAddress}:${APP_PORT}`
-    : 'unavailable: this computer is on no network';
+  const deviceInstructions = lanAddress
+    ? `exp://${lanAddress}:${APP_PORT} in Expo Go for SDK 57, or a debug build (docs/phones.md)`
+    : 'connect this computer to a network first';
   const logins = TEST_ACCOUNTS.map(
     ({ email, password, description }) => `  ${email.padEnd(20)} ${password}  ${description}`,
   );
@@ -49,7 +49,7 @@ function printInstructions() {
 Underlid is running. Ctrl-C stops it.
 
   Browser  http://localhost:${APP_PORT}
-  Phone    ${deviceUrl} (see docs/phones.md)
+  Phone    ${deviceInstructions}
 
 Test logins:
 ${logins.join('\n')}

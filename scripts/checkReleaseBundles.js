@@ -16,12 +16,12 @@ function readBundleSources(platform) {
     .flatMap((fileName) => JSON.parse(readFileSync(path.join(bundleDirectory, fileName), 'utf8')).sources);
 }
 
-await runExpoExport(
-  ['--platform', 'all', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
-  {
-    API_URL: 'https://underlid.example.com',
-  },
-);
+// Compiling to bytecode proves that Hermes accepts the bundles, but its compiler has no Linux Arm build.
+const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
+const exportArgs = ['--platform', 'all', '--source-maps', '--output-dir', OUTPUT_DIRECTORY];
+if (!hasHermesCompiler) exportArgs.push('--no-bytecode');
+
+await runExpoExport(exportArgs, { API_URL: 'https://underlid.example.com' });
 
 for (const platform of PLATFORMS) {
   const sources = readBundleSources(platform);

@@ -8,7 +8,7 @@ import { describeRows } from '../utils/review/describeRows';
 import { addRow, updatePhoto, updateRow } from '../utils/review/reviewState';
 import { useToast } from './useToast';
 
-/** `highlight` is null or `{ rowId }`, a new object each time a row is highlighted. */
+/** `highlight` is null or `{ rowId, shouldRevealPhoto }`, a new object each time a row is highlighted. */
 export function useReviewEditor(review, boxItems) {
   const dispatch = useDispatch();
   const { createId } = useServices();
@@ -22,8 +22,8 @@ export function useReviewEditor(review, boxItems) {
   }
 
   /** Also shows a photo on which the row has an outline. */
-  function highlightRow({ id, regions = [] }) {
-    setHighlight({ rowId: id });
+  function highlightRow({ id, regions = [] }, { shouldRevealPhoto = false } = {}) {
+    setHighlight({ rowId: id, shouldRevealPhoto });
     const photoIds = regions.map(({ photoId }) => photoId);
     if (photoIds.length > 0 && !photoIds.includes(shownPhoto.id)) setShownPhotoId(photoIds[0]);
   }

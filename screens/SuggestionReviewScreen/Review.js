@@ -38,6 +38,7 @@ export default function Review({ review, boxItems, destination }) {
   const confirmLabel = isFirstScan ? strings.suggestions.confirm.pending : getConfirmLabel(changes);
   const hasItemChanges = changes.addedItems.length + changes.updatedItems.length > 0;
 
+  const photoRevealRequest = editor.highlight?.shouldRevealPhoto ? editor.highlight : isScanning;
   const photoPanel = (
     <PhotoPanel
       editor={editor}
@@ -62,7 +63,7 @@ export default function Review({ review, boxItems, destination }) {
         </View>
       )}
       <AutoScrollView contentStyle={styles.content}>
-        {!isPhotoPinned && <ScrollTarget revealRequest={isScanning}>{photoPanel}</ScrollTarget>}
+        {!isPhotoPinned && <ScrollTarget revealRequest={photoRevealRequest}>{photoPanel}</ScrollTarget>}
         {isFirstScan ? (
           <SkeletonRows />
         ) : (

@@ -27,6 +27,7 @@ export default function SuggestionRow({ row, editor, error }) {
   const { isFocused, focusHandlers } = useInputFocus(() => editor.highlightRow(row));
   const [isTypingName, setIsTypingName] = useState(false);
   const isHighlighted = editor.highlight?.rowId === row.id;
+  const shouldRevealRow = isHighlighted && !editor.highlight.shouldRevealPhoto;
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
   const spokenName = row.name || strings.boxEdit.items.unnamed;
 
@@ -36,7 +37,7 @@ export default function SuggestionRow({ row, editor, error }) {
   function toggleHighlight() {
     Keyboard.dismiss();
     if (isHighlighted && !isFocused) editor.clearHighlight();
-    else editor.highlightRow(row);
+    else editor.highlightRow(row, { shouldRevealPhoto: true });
   }
 
   function toggleSelection() {
@@ -62,7 +63,7 @@ export default function SuggestionRow({ row, editor, error }) {
   );
 
   return (
-    <ScrollTarget isFocused={isFocused} revealRequest={isHighlighted && editor.highlight}>
+    <ScrollTarget isFocused={isFocused} revealRequest={shouldRevealRow && editor.highlight}>
       <Pressable
         testID={isHighlighted ? 'highlighted-row' : 'row'}
         accessible={false}

@@ -31,6 +31,10 @@ export function createBlankBox({ ownerId, locationId }) {
   };
 }
 
+export function createBlankItem(id) {
+  return { id, name: '', quantity: 1, source: 'manual' };
+}
+
 /** `fields` holds any of name, categoryId, locationId, tagIds, notes and reminder. */
 export function setFields(form, fields) {
   return { ...form, fields: { ...form.fields, ...fields } };

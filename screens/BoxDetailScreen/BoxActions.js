@@ -1,31 +1,49 @@
 // The actions that the user's role allows on a box, as a row of tiles.
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
 import { RADIUS, SHADOW } from '../../constants/Metrics';
+import { useServices } from '../../contexts/ServicesContext';
 import { hasPermission } from '../../domain/permissions';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
+import { updateBoxForm } from '../../store/boxFormThunks';
+import { addRecords, createBlankItem } from '../../utils/boxForm';
 
 export default function BoxActions({ box }) {
+  const dispatch = useDispatch();
   const palette = usePalette();
+  const { createId } = useServices();
   const { addItems, printLabel, share } = strings.boxDetail;
+
+  const [openBlankItem] = useAsyncAction(async () => {
+    const item = createBlankItem(createId());
+    await dispatch(
+      updateBoxForm({ boxId: box.id, isNew: false }, (form) => addRecords(form, 'items', [item])),
+    );
+    router.navigate(`/box/${box.id}/edit?focusedItemId=${item.id}`);
+  });
+  const openLabels = () => router.navigate(`/labels?boxId=${box.id}`);
+  const openSharing = () => router.navigate(`/box/${box.id}/share`);
+
   const actions = [
-    { permission: 'edit', icon: 'add-circle-outline', label: addItems, href: `/box/${box.id}/edit` },
-    { permission: 'read', icon: 'print-outline', label: printLabel, href: `/labels?boxId=${box.id}` },
-    { permission: 'share', icon: 'people-outline', label: share, href: `/box/${box.id}/share` },
+    { permission: 'edit', icon: 'add-circle-outline', label: addItems, onPress: openBlankItem },
+    { permission: 'read', icon: 'print-outline', label: printLabel, onPress: openLabels },
+    { permission: 'share', icon: 'people-outline', label: share, onPress: openSharing },
   ].filter(({ permission }) => hasPermission(box.role, permission));
 
   return (
     <View style={styles.row}>
-      {actions.map(({ icon, label, href }) => (
+      {actions.map(({ icon, label, onPress }) => (
         <Touchable
           key={label}
           aria-label={label}
-          onPress={() => router.navigate(href)}
+          onPress={onPress}
           style={[styles.tile, { backgroundColor: palette.card }]}
         >
           <Icon name={icon} color="accent" />

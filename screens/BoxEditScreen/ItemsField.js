@@ -1,4 +1,5 @@
 // The items of the box form, below the button that scans a photo for them.
+import { useLocalSearchParams } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { RADIUS } from '../../constants/Metrics';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
-import { addRecords } from '../../utils/boxForm';
+import { addRecords, createBlankItem } from '../../utils/boxForm';
 import ItemRow from './ItemRow';
 
 const INITIAL_ROW_COUNT = 10;
@@ -20,13 +21,14 @@ export default function ItemsField({ boxId, isNew, items, errors, firstError, up
   const palette = usePalette();
   const { createId } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const [activeItemId, setActiveItemId] = useState(null);
+  const { focusedItemId } = useLocalSearchParams();
+  const [activeItemId, setActiveItemId] = useState(focusedItemId);
   // False in the first render, so the screen opens before the rows below its bottom edge are drawn.
   const shouldRenderAllRows = useDeferredValue(true, false);
   const renderedItems = shouldRenderAllRows ? items : items.slice(0, INITIAL_ROW_COUNT);
 
   function addBlankItem() {
-    const item = { id: createId(), name: '', quantity: 1, source: 'manual' };
+    const item = createBlankItem(createId());
     setActiveItemId(item.id);
     updateForm((form) => addRecords(form, 'items', [item]));
   }

@@ -112,6 +112,12 @@ test.each([
   await waitFor(() => expect(getPathname()).toMatch(expectedPathname));
 });
 
+test('Add items opens the form at a blank row that takes the focus', async () => {
+  await renderBox(await owner.createBox());
+  fireEvent.press(screen.getByRole('button', { name: 'Add items' }));
+  expect(await screen.findByLabelText('Item name')).toHaveProp('autoFocus', true);
+});
+
 test('Favorite is saved to the server', async () => {
   const box = await owner.createBox();
   const { store } = await renderBox(box);

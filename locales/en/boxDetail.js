@@ -13,7 +13,7 @@ export default {
   formatShowAll: (count) => `Show all ${count} items`,
   empty: {
     title: 'Nothing in this box yet',
-    editableMessage: 'Take a photo of what is inside, then confirm the suggested items.',
+    editableMessage: "Take a photo of what's inside, then confirm the suggested items.",
     readOnlyMessage: "Its owner hasn't listed any items.",
   },
   photos: 'Photos',

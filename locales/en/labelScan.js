@@ -10,15 +10,12 @@ export default {
     number: { caption: 'Number', label: 'Type box number' },
     photo: { caption: 'Photo', label: 'Pick a photo of the label' },
     zoom: { caption: 'Zoom', label: 'Zoom' },
-    torch: { caption: 'Torch', label: 'Torch' },
+    torch: { caption: 'Light', label: 'Flashlight' },
   },
   outcomes: {
     pending: { title: 'Looking up this box…' },
     foreign: { title: 'Not a box label', message: 'Look for the label with a box number.' },
-    forbidden: {
-      title: errors.byCode.forbidden,
-      message: 'Ask its owner to share it with you. It may also have been deleted.',
-    },
+    forbidden: errors.noAccess,
     unverified: {
       title: errors.byCode.forbidden,
       message: 'If it was shared with you, confirm your email on the Boxes tab first.',
@@ -33,7 +30,7 @@ export default {
     title: 'Camera access is off',
     message: 'Underlid needs the camera to read box labels. You can also type a box number or pick a photo.',
     allow: 'Allow camera',
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
     browserInstructions: "Allow the camera in this site's settings, next to the address bar.",
   },
   cameraFailed: {

@@ -54,7 +54,7 @@ export default function OutcomeCard({ outcome, isCodeInView, onAction, onDismiss
 }
 
 const styles = StyleSheet.create({
-  card: { padding: 12, borderRadius: RADIUS.listCard, boxShadow: SHADOW.toast, gap: 10 },
+  card: { marginTop: 8, padding: 12, borderRadius: RADIUS.listCard, boxShadow: SHADOW.toast, gap: 10 },
   spinner: { width: 40 },
   dismissButton: { marginHorizontal: -10 },
 });

@@ -204,7 +204,7 @@ describe('the camera', () => {
   test('keeps the torch on after a return from a box', async () => {
     const { toolsBox } = await renderScanTab(backend);
     expect(getCameraProps().enableTorch).toBe(false);
-    fireEvent.press(screen.getByRole('switch', { name: 'Torch' }));
+    fireEvent.press(screen.getByRole('switch', { name: 'Flashlight' }));
     await scanAndGoBack(toolsBox);
     expect(getCameraProps().enableTorch).toBe(true);
   });

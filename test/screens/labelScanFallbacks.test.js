@@ -101,7 +101,7 @@ describe('with the camera denied', () => {
   test('the screen explains and opens the system settings', async () => {
     await renderScanTab(backend);
     expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
-    fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
     await waitFor(() => expect(Linking.openSettings).toHaveBeenCalledTimes(1));
   });
 

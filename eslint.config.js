@@ -49,6 +49,13 @@ export default defineConfig([
           message: 'Hermes does not implement it.',
         })),
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: ':matches(JSXElement, JSXFragment) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native rejects a string outside a Text element.',
+        },
+      ],
     },
   },
   {

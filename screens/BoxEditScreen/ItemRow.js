@@ -33,7 +33,6 @@ function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, o
 
   const controls = (
     <>
-      {' '}
       <QuantityStepper
         itemName={spokenName}
         value={item.quantity}

@@ -5,7 +5,7 @@ import { RADIUS } from '../constants/Metrics';
 import { MAX_QUANTITY, MIN_QUANTITY } from '../domain/limits';
 import { usePalette } from '../hooks/usePalette';
 import { strings } from '../locales';
-import { playLightHaptic } from '../services/haptics';
+import { playLightHaptic } from '../services/hapticFeedback';
 import { parseQuantity, sumQuantities } from '../utils/quantities';
 import IconButton from './IconButton';
 import QuantityInput from './QuantityInput';

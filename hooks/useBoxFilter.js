@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectTermsById } from '../store';
-import { filterBoxes } from '../utils/filterBoxes';
+import { filterBoxes } from '../utils/search/filterBoxes';
 
 export function useBoxFilter(boxes) {
   const termsById = useSelector(selectTermsById);

@@ -4,7 +4,7 @@ import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { playSuccessHaptic, playWarningHaptic } from '../services/haptics';
+import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback';
 import { saveBox, selectHasProForBox } from '../store';
 import { deleteBoxForm, selectBoxForm, updateBoxForm } from '../store/boxFormThunks';
 import { applyBoxForm, buildBoxSave, createBoxForm, validateBoxForm } from '../utils/boxForm';

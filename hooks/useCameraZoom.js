@@ -8,7 +8,7 @@ import {
   getCameraZoom,
   MIN_MAGNIFICATION,
   ONE_TAP_MAGNIFICATION,
-} from '../utils/cameraZoom';
+} from '../utils/labelScan/cameraZoom';
 
 export function useCameraZoom() {
   const [magnification, setMagnification] = useState(MIN_MAGNIFICATION);

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { strings } from '../locales';
-import { playLightHaptic } from '../services/haptics';
+import { playLightHaptic } from '../services/hapticFeedback';
 import { fetchSuggestions } from '../store/reviewThunks';
 import { describeScanProblem } from '../utils/review/describeScanProblem';
 import { containsPoint, createRegionAround } from '../utils/review/regions';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDispatch, useStore } from 'react-redux';
 
 import { strings } from '../locales';
-import { playSuccessHaptic, playWarningHaptic } from '../services/haptics';
+import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback';
 import { navigateBack } from '../services/navigation';
 import { applyReviewChanges, deleteReview, selectReview } from '../store/reviewThunks';
 import { buildReviewChanges, listConfirmedRows } from '../utils/review/buildReviewChanges';

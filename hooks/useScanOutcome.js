@@ -5,11 +5,11 @@ import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'react-redux';
 
 import { strings } from '../locales';
-import { playSuccessHaptic, playWarningHaptic } from '../services/haptics';
+import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback';
 import { pickPhotoCodes } from '../services/stillCodes';
 import { restoreBox, selectBoxById } from '../store';
 import { resolveBoxStatus } from '../store/labelThunks';
-import { findBestCode } from '../utils/codeGeometry';
+import { findBestCode } from '../utils/labelScan/codeGeometry';
 import { useAsyncAction } from './useAsyncAction';
 
 /**

@@ -5,7 +5,7 @@ import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
 import { Asset } from 'expo-asset';
 import decoderAsset from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import { convertToViewBounds } from '../utils/codeGeometry';
+import { convertToViewBounds } from '../utils/labelScan/codeGeometry';
 
 prepareZXingModule({ overrides: { locateFile: () => Asset.fromModule(decoderAsset).uri } });
 globalThis.BarcodeDetector = BarcodeDetector;

@@ -3,7 +3,7 @@ import { scanFromURLAsync } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { convertToViewBounds, locateCode } from '../utils/codeGeometry';
+import { convertToViewBounds, locateCode } from '../utils/labelScan/codeGeometry';
 import { decodeImage } from './imageDecoder';
 
 const PICTURE_OPTIONS = { quality: 0.7, shutterSound: false };

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SwipeRow } from 'react-native-swipe-list-view';
 
 import { CARD_GAP } from '../../constants/Metrics';
-import { playLightHaptic } from '../../services/haptics';
+import { playLightHaptic } from '../../services/hapticFeedback';
 import BoxCard from './BoxCard';
 import TrashIndicator from './TrashIndicator';
 

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useBoxCardActions } from '../../hooks/useBoxCardActions';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLastDefinedValue } from '../../hooks/useLastDefinedValue';
-import { playLightHaptic } from '../../services/haptics';
+import { playLightHaptic } from '../../services/hapticFeedback';
 import ActionSheet from '../ActionSheet';
 import SwipeableBoxCard from './SwipeableBoxCard';
 

@@ -3,7 +3,7 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { describeScanOutcome } from '../../utils/describeScanOutcome';
+import { describeScanOutcome } from '../../utils/labelScan/describeScanOutcome';
 
 export default function UnavailableBox({ status, box, isBusy, onAction }) {
   const { icon, title, message, actionLabel } = describeScanOutcome(status, box);

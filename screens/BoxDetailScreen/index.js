@@ -8,7 +8,7 @@ import ScreenHeader from '../../components/ScreenHeader';
 import { hasPermission } from '../../domain/permissions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { strings } from '../../locales';
-import { playLightHaptic } from '../../services/haptics';
+import { playLightHaptic } from '../../services/hapticFeedback';
 import { selectBoxById, setFavorite } from '../../store';
 import BoxContents from './BoxContents';
 import MissingBox from './MissingBox';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import AutoScrollView from '../../components/AutoScrollView';
 import FieldError from '../../components/FieldError';
-import ProSection from '../../components/ProSection';
+import ProSection from './ProSection';
 import ScrollTarget from '../../components/ScrollTarget';
-import TermPicker from '../../components/TermPicker';
+import TermPicker from './TermPicker';
 import TextField from '../../components/TextField';
 import { strings } from '../../locales';
 import { addRecords, removeRecord, setFields } from '../../utils/boxForm';

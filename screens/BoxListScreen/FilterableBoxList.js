@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AccountNotices from '../../components/AccountNotices';
 import BoxCardList from '../../components/BoxCardList';
-import DraftNotice from '../../components/DraftNotice';
+import DraftNotice from './DraftNotice';
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/SearchField';
 import { GUTTER } from '../../constants/Metrics';

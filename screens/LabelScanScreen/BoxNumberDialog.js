@@ -13,7 +13,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDismissCallback } from '../../hooks/useDismissCallback';
 import { strings } from '../../locales';
 import { selectActiveBoxes, selectTrashedBoxes } from '../../store';
-import { parseQuery } from '../../utils/searchQuery';
+import { parseQuery } from '../../utils/search/searchQuery';
 
 const dialogStrings = strings.labelScan.numberDialog;
 

@@ -14,7 +14,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 import { selectBoxById } from '../../store';
-import { describeScanOutcome } from '../../utils/describeScanOutcome';
+import { describeScanOutcome } from '../../utils/labelScan/describeScanOutcome';
 
 export default function OutcomeCard({ outcome, isCodeInView, onAction, onDismiss }) {
   const palette = usePalette();

@@ -10,10 +10,10 @@ import { GUTTER } from '../../constants/Metrics';
 import { useTabBarInset } from '../../hooks/useTabBarInset';
 import { strings } from '../../locales';
 import { selectTermsById } from '../../store';
-import { buildSearchIndex } from '../../utils/buildSearchIndex';
-import { describeSearchResult } from '../../utils/describeSearchResult';
-import { searchInventory } from '../../utils/searchInventory';
-import { parseQuery } from '../../utils/searchQuery';
+import { buildSearchIndex } from '../../utils/search/buildSearchIndex';
+import { describeSearchResult } from '../../utils/search/describeSearchResult';
+import { searchInventory } from '../../utils/search/searchInventory';
+import { parseQuery } from '../../utils/search/searchQuery';
 import ResultRow from './ResultRow';
 
 // A long group is collapsed, so that it does not push the next one out of reach.

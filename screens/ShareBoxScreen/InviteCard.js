@@ -15,7 +15,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useRequestForm } from '../../hooks/useRequestForm';
 import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
-import { playSuccessHaptic } from '../../services/haptics';
+import { playSuccessHaptic } from '../../services/hapticFeedback';
 import { selectActiveBoxes } from '../../store';
 import { createShare } from '../../store/shareThunks';
 import { listRecentInvitees } from '../../utils/listRecentInvitees';

@@ -14,7 +14,7 @@ import { MIN_TOUCH_SIZE, RADIUS, SHADOW } from '../../constants/Metrics';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
-import { playLightHaptic } from '../../services/haptics';
+import { playLightHaptic } from '../../services/hapticFeedback';
 import RowCrop from './RowCrop';
 import RowQuantityChoices from './RowQuantityChoices';
 

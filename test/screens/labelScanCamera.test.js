@@ -4,7 +4,7 @@ import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { getCameraZoom, ONE_TAP_MAGNIFICATION } from '../../utils/cameraZoom';
+import { getCameraZoom, ONE_TAP_MAGNIFICATION } from '../../utils/labelScan/cameraZoom';
 import {
   CameraView,
   createBounds,

@@ -8,8 +8,8 @@ import sharp from 'sharp';
 
 import { extractBoxId } from '../../domain/qrPayload';
 import LabelCamera from '../../screens/LabelScanScreen/LabelCamera';
-import { convertToViewBounds } from '../../utils/codeGeometry';
-import { createCodeSelector } from '../../utils/createCodeSelector';
+import { convertToViewBounds } from '../../utils/labelScan/codeGeometry';
+import { createCodeSelector } from '../../utils/labelScan/createCodeSelector';
 import { emitFrame } from '../mocks/expo-camera';
 import { decodeQrCodes } from '../support/decodeQrCodes';
 

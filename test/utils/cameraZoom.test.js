@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { clampMagnification, getCameraZoom } from '../../utils/cameraZoom.js';
+import { clampMagnification, getCameraZoom } from '../../utils/labelScan/cameraZoom.js';
 
 test('2.5× is between 1.7× and 3× on iOS devices with a maximum factor of 16 to 190', () => {
   for (const maxZoomFactor of [16, 190]) {

@@ -6,7 +6,11 @@ import { afterEach, beforeEach, mock, test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { formatQrPayload } from '../../domain/qrPayload.js';
-import { BATCH_DURATIONS_MS, createCodeSelector, IDLE_TIMEOUT_MS } from '../../utils/createCodeSelector.js';
+import {
+  BATCH_DURATIONS_MS,
+  createCodeSelector,
+  IDLE_TIMEOUT_MS,
+} from '../../utils/labelScan/createCodeSelector.js';
 
 const VIEW_SIZE = { width: 390, height: 844 };
 const FRAME_INTERVAL_MS = 33;

@@ -5,10 +5,10 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { foldText } from '../../domain/text.js';
-import { buildSearchIndex } from '../../utils/buildSearchIndex.js';
-import { getMatchExcerpt } from '../../utils/getMatchExcerpt.js';
-import { searchInventory } from '../../utils/searchInventory.js';
-import { parseQuery } from '../../utils/searchQuery.js';
+import { buildSearchIndex } from '../../utils/search/buildSearchIndex.js';
+import { getMatchExcerpt } from '../../utils/search/getMatchExcerpt.js';
+import { searchInventory } from '../../utils/search/searchInventory.js';
+import { parseQuery } from '../../utils/search/searchQuery.js';
 import {
   boxesArbitrary,
   buildBoxes,

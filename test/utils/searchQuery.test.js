@@ -2,10 +2,10 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { buildSearchIndex } from '../../utils/buildSearchIndex.js';
-import { filterBoxes } from '../../utils/filterBoxes.js';
-import { searchInventory } from '../../utils/searchInventory.js';
-import { parseQuery } from '../../utils/searchQuery.js';
+import { buildSearchIndex } from '../../utils/search/buildSearchIndex.js';
+import { filterBoxes } from '../../utils/search/filterBoxes.js';
+import { searchInventory } from '../../utils/search/searchInventory.js';
+import { parseQuery } from '../../utils/search/searchQuery.js';
 import { buildBoxes, getNames } from '../support/inventoryFixtures.js';
 
 const BOX_NAMES = [

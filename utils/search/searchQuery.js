@@ -1,7 +1,7 @@
 // Parses search input and matches it against folded text. Search and the list filters share these rules.
 import pluralize from 'pluralize';
 
-import { foldText } from '../domain/text.js';
+import { foldText } from '../../domain/text.js';
 
 const NON_ASCII_PATTERN = /[^ -~]/;
 // Apostrophes, hyphens, and the invisible joiners and emoji selectors.

@@ -1,8 +1,8 @@
 // Words a search result for its row: `{ href, boxNumber?, title, trailingText?, subtitle, excerpt? }`.
-import { strings } from '../locales/index.js';
-import { getBoxTerms } from './getBoxTerms.js';
+import { strings } from '../../locales/index.js';
+import { getBoxTerms } from '../getBoxTerms.js';
+import { joinDetails } from '../joinDetails.js';
 import { getMatchExcerpt } from './getMatchExcerpt.js';
-import { joinDetails } from './joinDetails.js';
 
 function describeBox(box, tokens, termsById) {
   const { category, location, tags } = getBoxTerms(box, termsById);

@@ -1,10 +1,10 @@
 // The attachments of the box being edited. Without Pro they can be opened and removed, but not added.
-import { PRO_BENEFITS } from '../../constants/ProBenefits';
-import { useAttachmentPicker } from '../../hooks/useAttachmentPicker';
-import { strings } from '../../locales';
-import AttachmentList from '../AttachmentList';
-import Button from '../Button';
-import FieldError from '../FieldError';
+import AttachmentList from '../../../components/AttachmentList';
+import Button from '../../../components/Button';
+import FieldError from '../../../components/FieldError';
+import { PRO_BENEFITS } from '../../../constants/ProBenefits';
+import { useAttachmentPicker } from '../../../hooks/useAttachmentPicker';
+import { strings } from '../../../locales';
 import FeatureHeader from './FeatureHeader';
 
 export default function AttachmentSection({ hasPro, attachments, error, onAdd, onRemove }) {

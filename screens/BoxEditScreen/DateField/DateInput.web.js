@@ -1,9 +1,9 @@
 // The browser's date control.
 import { useColorScheme } from 'react-native';
 
-import { MIN_TOUCH_SIZE, RADIUS } from '../../constants/Metrics';
-import { TYPE_SCALE } from '../../constants/TypeScale';
-import { usePalette } from '../../hooks/usePalette';
+import { MIN_TOUCH_SIZE, RADIUS } from '../../../constants/Metrics';
+import { TYPE_SCALE } from '../../../constants/TypeScale';
+import { usePalette } from '../../../hooks/usePalette';
 
 export default function DateInput({ label, value, minimum, onChange }) {
   const palette = usePalette();

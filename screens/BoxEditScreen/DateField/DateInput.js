@@ -2,7 +2,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatIsoDate } from '../../utils/calendarDates';
+import { formatIsoDate } from '../../../utils/calendarDates';
 
 export default function DateInput({ label, value, minimum, onChange }) {
   // UIDatePicker displays its minimum in place of an earlier value, without reporting a change.

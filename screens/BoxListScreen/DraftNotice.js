@@ -4,17 +4,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
-import { useAsyncAction } from '../hooks/useAsyncAction';
-import { usePendingPhotoRecovery } from '../hooks/usePendingPhotoRecovery';
-import { strings } from '../locales';
-import { openBoxForm, openReview } from '../services/draftNavigation';
-import { selectDrafts } from '../store';
-import { selectBoxForm, selectFormBox } from '../store/boxFormThunks';
-import { deleteFormAndReview, selectReview } from '../store/reviewThunks';
-import { getEditRestriction } from '../utils/getEditRestriction';
-import Button from './Button';
-import ConfirmDialog from './ConfirmDialog';
-import Notice from './Notice';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { usePendingPhotoRecovery } from '../../hooks/usePendingPhotoRecovery';
+import { strings } from '../../locales';
+import { openBoxForm, openReview } from '../../services/draftNavigation';
+import { selectDrafts } from '../../store';
+import { selectBoxForm, selectFormBox } from '../../store/boxFormThunks';
+import { deleteFormAndReview, selectReview } from '../../store/reviewThunks';
+import { getEditRestriction } from '../../utils/getEditRestriction';
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Notice from '../../components/Notice';
 
 function selectDraftBoxIds(state) {
   const boxIds = Object.values(selectDrafts(state)).map(({ data }) => data.boxId);

@@ -1,10 +1,10 @@
 // The date and note of a scheduled reminder.
-import { MAX_REMINDER_NOTE_LENGTH } from '../../domain/limits';
-import { strings } from '../../locales';
-import { getTodayIsoDate } from '../../utils/calendarDates';
-import AppText from '../AppText';
+import AppText from '../../../components/AppText';
+import TextField from '../../../components/TextField';
+import { MAX_REMINDER_NOTE_LENGTH } from '../../../domain/limits';
+import { strings } from '../../../locales';
+import { getTodayIsoDate } from '../../../utils/calendarDates';
 import DateField from '../DateField';
-import TextField from '../TextField';
 
 export default function ReminderFields({ reminder: { dueDate, note }, error, onChange }) {
   const text = strings.pro.reminder;

@@ -6,10 +6,10 @@ import { useDispatch, useSelector } from 'react-redux';
 import { RADIUS } from '../../constants/Metrics';
 import { strings } from '../../locales';
 import { createTerm, selectTerms, selectUser } from '../../store';
-import AppText from '../AppText';
-import Button from '../Button';
-import Chip from '../Chip';
-import TermDialog from '../TermDialog';
+import AppText from '../../components/AppText';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import TermDialog from '../../components/TermDialog';
 
 const COLLAPSED_TERM_COUNT = 8;
 

@@ -1,5 +1,5 @@
 // The text and appearance of each reason why a label or a link opens no box.
-import { strings } from '../locales/index.js';
+import { strings } from '../../locales/index.js';
 
 const APPEARANCES_BY_STATUS = {
   pending: {},

@@ -1,10 +1,10 @@
 // Builds the folded text that Search scans. Only records that changed since the last build are folded again.
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import { countBoxesByTerm } from './countBoxesByTerm.js';
-import { getBoxTerms } from './getBoxTerms.js';
+import { countBoxesByTerm } from '../countBoxesByTerm.js';
+import { getBoxTerms } from '../getBoxTerms.js';
 import { foldSearchText } from './searchQuery.js';
-import { sortBoxesByNumber } from './sortBoxes.js';
+import { sortBoxesByNumber } from '../sortBoxes.js';
 
 const getItemTexts = weakMapMemoize((items) =>
   items.map((item) => foldSearchText(item.note ? `${item.name} ${item.note}` : item.name)),

@@ -1,5 +1,5 @@
 // Where a scanned code lies relative to the centre of a camera view or a photo.
-import { extractBoxId } from '../domain/qrPayload.js';
+import { extractBoxId } from '../../domain/qrPayload.js';
 
 const MAX_FRAME_SIDE = 250;
 const FRAME_SIDE_FRACTION = 0.64;

@@ -1,4 +1,4 @@
-// A TextInput in the app's font and colours, with no border or label.
+// A TextInput in the app's font and colors, with no border or label.
 import { StyleSheet, TextInput } from 'react-native';
 
 import { TYPE_SCALE } from '../constants/TypeScale';
@@ -16,7 +16,7 @@ export default function BaseTextInput({ style, ...inputProps }) {
   );
 }
 
-// `lineHeight` is omitted because it shifts single-line text off centre on iOS.
+// `lineHeight` is omitted because it shifts single-line text off center on iOS.
 const styles = StyleSheet.create({
   input: {
     minWidth: 0,

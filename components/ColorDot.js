@@ -1,4 +1,4 @@
-// A small disc in a tag's colour.
+// A small disc in a tag's color.
 import { View } from 'react-native';
 
 export default function ColorDot({ color, size = 8, style }) {

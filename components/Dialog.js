@@ -1,4 +1,4 @@
-// A centred modal card. A press on the scrim, Android's back button and VoiceOver's escape gesture call `onClose`.
+// A centered modal card. A press on the scrim, Android's back button and VoiceOver's escape gesture call `onClose`.
 import { Keyboard, KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,7 +12,7 @@ import PressOverlay from './PressOverlay';
 
 const VERTICAL_MARGIN = 12;
 
-/** With `icon` the dialog is a prompt: an icon tile above a centred title. `onDismiss` fires on iOS only. */
+/** With `icon` the dialog is a prompt: an icon tile above a centered title. `onDismiss` fires on iOS only. */
 export default function Dialog({ isVisible, title, message, icon, tone, onClose, onDismiss, children }) {
   const palette = usePalette();
   const alignment = icon && styles.centered;

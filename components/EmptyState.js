@@ -1,4 +1,4 @@
-// A centred icon and message for an empty or failed screen. `children` are its actions.
+// A centered icon and message for an empty or failed screen. `children` are its actions.
 import { StyleSheet, View } from 'react-native';
 
 import AppText from './AppText';

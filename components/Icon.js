@@ -1,4 +1,4 @@
-// A decorative Ionicons glyph. `color` is a palette key or a colour value.
+// A decorative Ionicons glyph. `color` is a palette key or a color value.
 import Ionicons from '@expo/vector-icons/Ionicons';
 
 import { usePalette } from '../hooks/usePalette';

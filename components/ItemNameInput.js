@@ -6,7 +6,7 @@ import { FONT_FAMILY } from '../constants/TypeScale';
 import { strings } from '../locales';
 import BaseTextInput from './BaseTextInput';
 
-// `blurOnSubmit` and `fieldSizing` give a browser's textarea the behaviour that the native input has.
+// `blurOnSubmit` and `fieldSizing` give a browser's textarea the behavior that the native input has.
 export default function ItemNameInput(inputProps) {
   return (
     <BaseTextInput

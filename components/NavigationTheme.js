@@ -1,4 +1,4 @@
-// Gives the navigators the page colour, which shows behind the screens during a transition.
+// Gives the navigators the page color, which shows behind the screens during a transition.
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { useColorScheme } from 'react-native';
 

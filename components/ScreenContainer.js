@@ -1,4 +1,4 @@
-// The root of a screen: page colour, top safe-area inset and keyboard avoidance.
+// The root of a screen: page color, top safe-area inset and keyboard avoidance.
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

@@ -1,4 +1,4 @@
-// The header of a stack screen: back button, centred title, and `children` as trailing controls.
+// The header of a stack screen: back button, centered title, and `children` as trailing controls.
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../constants/Metrics';

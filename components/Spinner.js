@@ -1,4 +1,4 @@
-// A labelled activity indicator. `color` is a palette key.
+// A labeled activity indicator. `color` is a palette key.
 import { ActivityIndicator } from 'react-native';
 
 import { usePalette } from '../hooks/usePalette';

@@ -1,4 +1,4 @@
-// A labelled text input with its error below, an optional leading `icon` and an optional `trailing` control.
+// A labeled text input with its error below, an optional leading `icon` and an optional `trailing` control.
 // It belongs inside an AutoScrollView, which keeps it above the keyboard while it is focused.
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';

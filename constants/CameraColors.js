@@ -1,4 +1,4 @@
-// The Scan tab's colours, which are the same in light and dark mode.
+// The Scan tab's colors, which are the same in light and dark mode.
 export const CAMERA_COLORS = {
   background: '#000000',
   foreground: '#FFFFFF',

@@ -1,4 +1,4 @@
-// Label stock, in millimetres. The measurements come from the label templates of LibreOffice (Avery 5160, 5163,
+// Label stock, in millimeters. The measurements come from the label templates of LibreOffice (Avery 5160, 5163,
 // L7160 and L7163) and of gLabels (the other Avery, Dymo and Brother stock). Generic rolls have nominal sizes.
 const LETTER = { name: 'Letter', width: 215.9, height: 279.4 };
 const A4 = { name: 'A4', width: 210, height: 297 };

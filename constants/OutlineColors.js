@@ -1,4 +1,4 @@
-// The fixed colours drawn over a photo in the suggestion review. Black numerals have 4.5:1 contrast on each.
+// The fixed colors drawn over a photo in the suggestion review. Black numerals have 4.5:1 contrast on each.
 export const OUTLINE_COLORS = [
   '#FF6B6B',
   '#4ECDC4',

@@ -1,4 +1,4 @@
-// The light and dark colours. Both palettes have the same keys; every `…Text` colour has 4.5:1 contrast.
+// The light and dark colors. Both palettes have the same keys; every `…Text` color has 4.5:1 contrast.
 export const LIGHT_PALETTE = {
   page: '#F9F9F9',
   card: '#FFFFFF',

@@ -1,4 +1,4 @@
-// The colours of the label preview, which shows white paper in both colour schemes.
+// The colors of the label preview, which shows white paper in both color schemes.
 export const PAPER_PALETTE = {
   backing: '#ECECF0',
   label: '#FFFFFF',

@@ -1,4 +1,4 @@
-// The colours of the Upgrade screen, which is dark in both colour schemes.
+// The colors of the Upgrade screen, which is dark in both color schemes.
 export const PAYWALL_PALETTE = {
   pageGradient: ['#121212', '#000000'],
   buttonGradient: ['#2ECC71', '#27AE60'],

@@ -1,4 +1,4 @@
-// The icon of each term kind, and the colours offered for tags.
+// The icon of each term kind, and the colors offered for tags.
 export const TERM_ICONS = {
   category: 'albums-outline',
   location: 'location-outline',

@@ -1,4 +1,4 @@
-// Holds the current palette, so that one subscription to the colour scheme serves every component.
+// Holds the current palette, so that one subscription to the color scheme serves every component.
 import { createContext } from 'react';
 
 import { LIGHT_PALETTE } from '../constants/Palette';

@@ -1,4 +1,4 @@
-// The boxes that can be labelled, and those of them that are selected.
+// The boxes that can be labeled, and those of them that are selected.
 import { useCallback, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 

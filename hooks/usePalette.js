@@ -1,4 +1,4 @@
-// Returns the palette of the system colour scheme.
+// Returns the palette of the system color scheme.
 import { useContext } from 'react';
 
 import { PaletteContext } from '../contexts/PaletteContext';

@@ -1,5 +1,5 @@
 // Scans a review's pending photos in turn while its screen is mounted, and returns whether one is running.
-// Leaving the screen or cancelling aborts the request. A photo that is still pending is scanned on return.
+// Leaving the screen or canceling aborts the request. A photo that is still pending is scanned on return.
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 

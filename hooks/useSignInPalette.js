@@ -1,4 +1,4 @@
-// Returns the sign-in colours of the system colour scheme.
+// Returns the sign-in colors of the system color scheme.
 import { useColorScheme } from 'react-native';
 
 import { DARK_SIGN_IN_PALETTE, LIGHT_SIGN_IN_PALETTE } from '../constants/SignInPalette';

@@ -1,6 +1,6 @@
 // A failed request, or a local write that the server would reject.
 export class ApiError extends Error {
-  /** `code` is a server error code, 'network_error', 'timeout' or 'cancelled'; `status` is the HTTP status. */
+  /** `code` is a server error code, 'network_error', 'timeout' or 'canceled'; `status` is the HTTP status. */
   constructor(code, message, { status, cause } = {}) {
     super(message, { cause });
     this.name = 'ApiError';

@@ -37,7 +37,7 @@ export function createApiClient(apiUrl) {
         signal: controller.signal,
       });
     } catch (error) {
-      if (signal?.aborted) throw new ApiError('cancelled', `Request to ${config.url} was cancelled`);
+      if (signal?.aborted) throw new ApiError('canceled', `Request to ${config.url} was canceled`);
       if (controller.signal.aborted)
         throw new ApiError('timeout', `Request to ${config.url} exceeded ${timeout} ms`);
       throw convertAxiosError(error);

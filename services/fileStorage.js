@@ -42,7 +42,7 @@ async function writeAtomically(userId, name, writeContent) {
 }
 
 function convertDownloadError(cause, { url, signal, expectedBytes = 0 }) {
-  if (signal.aborted) return new ApiError('cancelled', `Download of ${url} was cancelled`);
+  if (signal.aborted) return new ApiError('canceled', `Download of ${url} was canceled`);
 
   const statusMatch = HTTP_STATUS_PATTERN.exec(cause.message);
   if (statusMatch) return createDownloadError(url, Number(statusMatch[1]), cause);

@@ -3,7 +3,7 @@ import { Orientation, printAsync, printToFileAsync } from 'expo-print';
 
 import { shareFile } from './sharing';
 
-const IOS_PRINT_CANCELLED_CODE = 'ERR_PRINT_INCOMPLETE';
+const IOS_PRINT_CANCELED_CODE = 'ERR_PRINT_INCOMPLETE';
 
 // Without `textZoom`, Android scales the text by the system's font size.
 async function createPdf({ html, page }) {
@@ -20,7 +20,7 @@ export async function printDocument({ html, page }) {
       orientation: page.width > page.height ? Orientation.landscape : Orientation.portrait,
     });
   } catch (error) {
-    if (error.code !== IOS_PRINT_CANCELLED_CODE) throw error;
+    if (error.code !== IOS_PRINT_CANCELED_CODE) throw error;
   }
 }
 

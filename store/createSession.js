@@ -9,7 +9,7 @@ export function createSession({ token, userId, dispatch, getState, services, onU
   const controller = new AbortController();
 
   function assertOpen() {
-    if (controller.signal.aborted) throw new ApiError('cancelled', `Session of user ${userId} is closed`);
+    if (controller.signal.aborted) throw new ApiError('canceled', `Session of user ${userId} is closed`);
   }
 
   const session = {

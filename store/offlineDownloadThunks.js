@@ -102,5 +102,5 @@ export const cancelOfflineDownload = createSessionThunk((session) => {
   if (!session.offlineDownloadController) return;
   session.offlineDownloadController.abort();
   session.offlineDownloadController = null;
-  session.dispatch(offlineDownloadUpdated({ status: 'cancelled' }));
+  session.dispatch(offlineDownloadUpdated({ status: 'canceled' }));
 });

@@ -23,7 +23,7 @@ export async function sendRequest(session, request) {
     setServerReachable(session, true);
     return body;
   } catch (error) {
-    if (error.code !== 'cancelled') setServerReachable(session, !isConnectionError(error));
+    if (error.code !== 'canceled') setServerReachable(session, !isConnectionError(error));
     if (error.code === 'unauthenticated') await session.onUnauthenticated();
     throw error;
   }

@@ -1,8 +1,8 @@
 // Combines the status of the last offline download with what is on the device now.
 
-/** Returns 'running', 'complete', 'cancelled', 'failed' or 'incomplete'. `remainingBytes` may be unknown. */
+/** Returns 'running', 'complete', 'canceled', 'failed' or 'incomplete'. `remainingBytes` may be unknown. */
 export function getOfflineDownloadPhase({ status, cachedAt, remainingBytes }) {
   if (status === 'running') return status;
   if (cachedAt && remainingBytes === 0) return 'complete';
-  return status === 'cancelled' || status === 'failed' ? status : 'incomplete';
+  return status === 'canceled' || status === 'failed' ? status : 'incomplete';
 }

@@ -1,4 +1,4 @@
-// Renders the text field `component` in the sign-in colours.
+// Renders the text field `component` in the sign-in colors.
 import { useSignInPalette } from '../../hooks/useSignInPalette';
 
 export default function SignInField({ component: Field, ...fieldProps }) {

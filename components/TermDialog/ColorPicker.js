@@ -1,4 +1,4 @@
-// A radio group of the tag colours.
+// A radio group of the tag colors.
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../constants/Metrics';

@@ -55,7 +55,7 @@ export default {
     phases: {
       incomplete: 'Keep everything on this phone',
       running: 'Downloading…',
-      cancelled: 'Download stopped',
+      canceled: 'Download stopped',
       failed: "Download didn't finish",
       complete: 'Ready to use offline',
     },

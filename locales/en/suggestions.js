@@ -82,6 +82,6 @@ export default {
       message: 'Your photo is safe. Try again later, or type the items.',
     },
     busy: { title: 'Photo scanning is busy', message: 'Other photos are ahead of yours. Try again shortly.' },
-    cancelled: { title: 'Scan canceled', message: 'Scan this photo again, or type the items.' },
+    canceled: { title: 'Scan canceled', message: 'Scan this photo again, or type the items.' },
   },
 };

@@ -31,7 +31,7 @@ const messages = strings.account.download;
 const TILES_BY_PHASE = {
   incomplete: { icon: 'cloud-download-outline' },
   running: { icon: 'cloud-download-outline' },
-  cancelled: { tone: 'neutral', icon: 'pause' },
+  canceled: { tone: 'neutral', icon: 'pause' },
   failed: { tone: 'warning' },
   complete: { tone: 'success' },
 };
@@ -56,7 +56,7 @@ export default function OfflineDownloadCard() {
     cachedAt,
     remainingBytes: sizes?.remainingBytes,
   });
-  const isResumable = phase === 'cancelled' || phase === 'failed';
+  const isResumable = phase === 'canceled' || phase === 'failed';
   const startDownload = () => dispatch(startOfflineDownload());
 
   // The pull makes the size in the prompt include what other devices have added.

@@ -1,4 +1,4 @@
-// The box's QR code, black on white in both colour schemes so that another device can scan it.
+// The box's QR code, black on white in both color schemes so that another device can scan it.
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';

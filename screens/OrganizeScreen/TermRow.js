@@ -19,7 +19,7 @@ export default function TermRow({ term, boxCount }) {
   const { showError } = useToast();
   const [visibleDialog, setVisibleDialog] = useState(null);
 
-  // Only changed fields are written, so a rename does not undo another device's change of colour.
+  // Only changed fields are written, so a rename does not undo another device's change of color.
   function saveTerm(fields) {
     const changedEntries = Object.entries(fields).filter(([field, value]) => value !== term[field]);
     return dispatch(updateTerm(term.kind, term.id, Object.fromEntries(changedEntries)));

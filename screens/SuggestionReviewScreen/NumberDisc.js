@@ -1,4 +1,4 @@
-// The number that a row shares with its outlines, on a disc of the row's colour.
+// The number that a row shares with its outlines, on a disc of the row's color.
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';

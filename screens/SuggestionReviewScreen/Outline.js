@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
   unselected: { borderStyle: 'dashed', opacity: 0.85 },
   dimmed: { opacity: 0.45 },
   highlighted: { zIndex: 1, borderWidth: 3, borderStyle: 'solid', opacity: 1 },
-  // Centred on the corner, so that it hides little of a small object, and above every outline.
+  // Centered on the corner, so that it hides little of a small object, and above every outline.
   number: { zIndex: 2, marginTop: -9, marginLeft: -9 },
   highlightedNumber: { zIndex: 3 },
 });

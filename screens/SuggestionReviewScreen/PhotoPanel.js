@@ -52,7 +52,7 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
   }
 
   function cancelScan() {
-    editor.changePhoto(shownPhoto.id, { status: 'failed', errorCode: 'cancelled' });
+    editor.changePhoto(shownPhoto.id, { status: 'failed', errorCode: 'canceled' });
   }
 
   return (

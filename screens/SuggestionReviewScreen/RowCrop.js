@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   button: { marginRight: 10 },
   frame: { width: CROP_SIZE, height: CROP_SIZE, borderRadius: RADIUS.thumbnail, overflow: 'hidden' },
   positioned: { position: 'absolute' },
-  // The shadow dims the neighbouring objects that the square crop includes.
+  // The shadow dims the neighboring objects that the square crop includes.
   regionMask: { borderRadius: 4, boxShadow: `0 0 0 ${CROP_SIZE}px ${CROP_SCRIM_COLOR}` },
   number: { top: -5, left: -5 },
 });

@@ -3,7 +3,7 @@ import { coalesceCalls } from '../concurrency.js';
 import { selectAcknowledgedIds } from '../slices/queueSlice.js';
 import { notifyOfRejectedChanges } from './notifications.js';
 import { syncRecords } from './syncRecords.js';
-import { abortCancelledUpload, uploadPendingFiles } from './uploads.js';
+import { abortCanceledUpload, uploadPendingFiles } from './uploads.js';
 
 const POLL_INTERVAL_MS = 30_000;
 const MIN_RETRY_DELAY_MS = 1000;
@@ -55,7 +55,7 @@ export function createSyncScheduler(session) {
 
   /** Resolves to whether the cycle succeeded; never rejects. */
   async function runCycle({ shouldAwaitUploads = true } = {}) {
-    abortCancelledUpload(session);
+    abortCanceledUpload(session);
     if (!(await runRecordPass())) return false;
     const uploadResult = syncFiles();
     return shouldAwaitUploads ? uploadResult : true;

@@ -25,7 +25,7 @@ import {
 } from './diffPull.js';
 import { notifyOfPulledBoxes } from './notifications.js';
 import { recoverLostBoxes } from './recovery.js';
-import { findCancelledUploads } from './uploads.js';
+import { findCanceledUploads } from './uploads.js';
 
 const INCREMENTAL_PULL_TIMEOUT_MS = 30_000;
 const FULL_PULL_TIMEOUT_MS = 90_000;
@@ -58,14 +58,14 @@ async function storeInventory(session, { response, receivedAt }, confirmedState)
   const state = session.getState();
   const boxesById = selectServerBoxesById(state);
   const { settledChanges, unsettledChanges } = confirmedState;
-  const cancelledUploads = findCancelledUploads(unsettledChanges, settledChanges);
+  const canceledUploads = findCanceledUploads(unsettledChanges, settledChanges);
   const requeuedChanges = await recoverLostBoxes(session, { ...confirmedState, response });
 
   const update = {
     boxDiff: diffBoxes(boxesById, response),
     termDiff: diffTerms(selectServerTermsById(state), response),
     renumberedBoxes: findRenumberedBoxes(boxesById, selectChanges(state), response),
-    settledChangeIds: [...cancelledUploads, ...settledChanges, ...requeuedChanges].map((change) => change.id),
+    settledChangeIds: [...canceledUploads, ...settledChanges, ...requeuedChanges].map((change) => change.id),
     checkpoint: getNextCheckpoint(selectCheckpoint(state), response, receivedAt),
   };
   await session.storage.writePull(update);
@@ -77,7 +77,7 @@ async function storeInventory(session, { response, receivedAt }, confirmedState)
   const replacedBoxes = [...changed.map((box) => box.id), ...removedIds].flatMap((id) => boxesById[id] ?? []);
   await releaseFiles(session, [
     ...replacedBoxes.flatMap(listBoxFiles).map((file) => file.id),
-    ...cancelledUploads.map((change) => change.entityId),
+    ...canceledUploads.map((change) => change.entityId),
   ]);
   if (selectHasSynced(state)) notifyOfPulledBoxes(session, boxesById, changed);
 }

@@ -11,7 +11,7 @@ const BASE_TIMEOUT_MS = 30_000;
 const MIN_BYTES_PER_MS = 16;
 
 /** Returns the uploads among `changes` whose file or box is deleted by one of `laterChanges`. */
-export function findCancelledUploads(changes, laterChanges) {
+export function findCanceledUploads(changes, laterChanges) {
   const deletions = laterChanges.filter(
     (change) =>
       change.op === 'delete' && ['box', 'photo', 'attachment'].includes(change.entity) && !isRejected(change),
@@ -22,20 +22,20 @@ export function findCancelledUploads(changes, laterChanges) {
   );
 }
 
-const selectCancelledUploadIds = createSelector(
+const selectCanceledUploadIds = createSelector(
   [selectChanges],
-  (changes) => new Set(findCancelledUploads(changes, changes).map((change) => change.id)),
+  (changes) => new Set(findCanceledUploads(changes, changes).map((change) => change.id)),
 );
 
 // An upload waits for the earlier record changes of its box, such as its creation, or a deletion that keeps
 // the box within MAX_ATTACHMENTS_PER_BOX.
 function listReadyUploads(state) {
-  const cancelledIds = selectCancelledUploadIds(state);
+  const canceledIds = selectCanceledUploadIds(state);
   const blockedBoxIds = new Set();
   const readyUploads = [];
   for (const change of selectPendingChanges(state)) {
     if (!isUpload(change)) blockedBoxIds.add(change.boxId);
-    else if (!blockedBoxIds.has(change.boxId) && !cancelledIds.has(change.id)) readyUploads.push(change);
+    else if (!blockedBoxIds.has(change.boxId) && !canceledIds.has(change.id)) readyUploads.push(change);
   }
   return readyUploads;
 }
@@ -80,9 +80,9 @@ async function uploadFile(session, change) {
 }
 
 /** Aborts the running upload if its file or box has been deleted since it started. */
-export function abortCancelledUpload(session) {
+export function abortCanceledUpload(session) {
   const { activeUpload } = session;
-  if (activeUpload && selectCancelledUploadIds(session.getState()).has(activeUpload.changeId)) {
+  if (activeUpload && selectCanceledUploadIds(session.getState()).has(activeUpload.changeId)) {
     activeUpload.controller.abort();
   }
 }

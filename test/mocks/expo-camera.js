@@ -43,7 +43,7 @@ function createResult({ data, bounds }, androidFields) {
   return Platform.OS === 'android' ? { ...result, raw: data, extra: {}, ...androidFields } : result;
 }
 
-// The preview shows the centre of the picture, scaled to the height of the view.
+// The preview shows the center of the picture, scaled to the height of the view.
 function convertToPictureBounds({ origin, size }) {
   const view = Dimensions.get('window');
   const scale = PICTURE_SIZE.height / view.height;
@@ -104,7 +104,7 @@ export async function scanFromURLAsync(uri) {
   return codes.map((code) => createResult(code, { type: ML_KIT_QR_FORMAT }));
 }
 
-/** Test control: the bounds of a square code whose centre is `x` and `y` dp from the centre of the view. */
+/** Test control: the bounds of a square code whose center is `x` and `y` dp from the center of the view. */
 export function createBounds({ x = 0, y = 0, side = 100 } = {}) {
   const { width, height } = Dimensions.get('window');
   return {
@@ -124,7 +124,7 @@ export async function emitFrame(codes) {
   await act(async () => reportedCodes.forEach((code) => mountedCamera.deliverCode(code)));
 }
 
-/** Test control: delivers a frame with one code, at the centre of the view unless `bounds` is given. */
+/** Test control: delivers a frame with one code, at the center of the view unless `bounds` is given. */
 export function emitCode(data, bounds) {
   return emitFrame([{ data, bounds }]);
 }

@@ -5,7 +5,7 @@ import { File, Paths } from 'expo-file-system';
 
 let queuedDocuments = [];
 
-/** Resolves as cancelled unless a document is queued. */
+/** Resolves as canceled unless a document is queued. */
 export async function getDocumentAsync() {
   if (queuedDocuments.length === 0) return { canceled: true, assets: null };
 

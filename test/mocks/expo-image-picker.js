@@ -1,4 +1,4 @@
-// Jest mock of expo-image-picker. Each launch takes the next queued result, and is cancelled when there is none.
+// Jest mock of expo-image-picker. Each launch takes the next queued result, and is canceled when there is none.
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 

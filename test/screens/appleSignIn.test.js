@@ -70,7 +70,7 @@ if (Platform.OS === 'ios') {
     expect(screen.getByText(FAILURE_MESSAGE)).toBeOnTheScreen();
   });
 
-  test('cancelling the system sheet shows no error', async () => {
+  test('canceling the system sheet shows no error', async () => {
     setAppleError('ERR_REQUEST_CANCELED');
 
     await pressAppleButton();

@@ -34,14 +34,14 @@ async function scanAndGoBack(box) {
 }
 
 describe('with several codes in view', () => {
-  test('the centre label opens when an edge label is reported in an earlier frame', async () => {
+  test('the center label opens when an edge label is reported in an earlier frame', async () => {
     const { clothesBox, toolsBox } = await renderScanTab(backend);
     await emitCode(clothesBox.qrPayload, EDGE_BOUNDS);
     await emitCode(toolsBox.qrPayload);
     await expectBoxDetail(toolsBox);
   });
 
-  test('the nearer label opens when a neighbour is the first code of every frame', async () => {
+  test('the nearer label opens when a neighbor is the first code of every frame', async () => {
     const { clothesBox, toolsBox } = await renderScanTab(backend);
     await emitFrames([
       { data: clothesBox.qrPayload, bounds: createBounds({ y: -110, side: 60 }) },
@@ -50,7 +50,7 @@ describe('with several codes in view', () => {
     await expectBoxDetail(toolsBox);
   });
 
-  test('a shipping code at the centre does not hide the label beside it', async () => {
+  test('a shipping code at the center does not hide the label beside it', async () => {
     const { toolsBox } = await renderScanTab(backend);
     await emitFrames(
       [{ data: '1Z999AA10123456784' }, { data: toolsBox.qrPayload, bounds: createBounds({ x: 150 }) }],
@@ -76,14 +76,14 @@ test('a label far from the frame opens only on a press', async () => {
 });
 
 describe('still pictures', () => {
-  test('none is taken for a label at the centre', async () => {
+  test('none is taken for a label at the center', async () => {
     const { toolsBox } = await renderScanTab(backend);
     await emitCode(toolsBox.qrPayload);
     await expectBoxDetail(toolsBox);
     expect(getPictureCount()).toBe(0);
   });
 
-  test('only Android takes one for an off-centre label, and deletes it', async () => {
+  test('only Android takes one for an off-center label, and deletes it', async () => {
     const { toolsBox } = await renderScanTab(backend);
     await emitCode(toolsBox.qrPayload, createBounds({ x: 110 }));
     await expectBoxDetail(toolsBox);

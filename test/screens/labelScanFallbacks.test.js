@@ -68,7 +68,7 @@ describe('a typed number', () => {
 });
 
 describe('a picked photo', () => {
-  test('opens the label nearest its centre, with any EXIF orientation', async () => {
+  test('opens the label nearest its center, with any EXIF orientation', async () => {
     const { clothesBox, toolsBox } = await renderScanTab(backend);
     const photo = await renderCodeImage([
       { data: clothesBox.qrPayload, x: 240, y: -280 },

@@ -66,7 +66,7 @@ test('a complete download shows the size used', async () => {
   expect(screen.getByText('200 KB used on this phone')).toBeOnTheScreen();
 });
 
-test('a cancelled download resumes with the remaining file', async () => {
+test('a canceled download resumes with the remaining file', async () => {
   await downloadFirstFileOnly();
   await pressText('Cancel download');
   await screen.findByText('Download stopped');

@@ -30,7 +30,7 @@ test('adds a category with a trimmed name', async () => {
   await waitForServerTerms('categories', [{ name: 'Kitchen' }]);
 });
 
-test('adds a tag in the selected colour', async () => {
+test('adds a tag in the selected color', async () => {
   pressButton('New tag');
   typeName('Fragile');
   pressButton('Green');

@@ -92,7 +92,7 @@ test('"Discard all" empties the list', async () => {
   expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
 });
 
-test('a cancelled discard keeps the changes', async () => {
+test('a canceled discard keeps the changes', async () => {
   await pressText('Discard all');
   await pressDialogText('Cancel');
 

@@ -83,7 +83,7 @@ describe('sign-out', () => {
     await waitForPathname('/sign-in');
   });
 
-  test('keeps the pending changes when it is cancelled', async () => {
+  test('keeps the pending changes when it is canceled', async () => {
     await saveNotesDuringFault({ mode: 'disconnect' });
 
     await pressText('Sign out');
@@ -104,7 +104,7 @@ describe('account deletion', () => {
     expect(await screen.findByText('Wrong email or password.')).toBeOnTheScreen();
   });
 
-  test('deletes nothing when it is cancelled', async () => {
+  test('deletes nothing when it is canceled', async () => {
     await pressText('Delete account');
     await pressDialogText('Cancel');
 

@@ -55,7 +55,7 @@ test('a confirmed "Delete forever" removes the box from the server', async () =>
   await waitFor(async () => expect(await account.getBoxes()).toEqual([]));
 });
 
-test('a cancelled "Delete forever" keeps the box', async () => {
+test('a canceled "Delete forever" keeps the box', async () => {
   await renderTrash('Books');
   fireEvent.press(screen.getByLabelText('Delete forever: Books'));
   fireEvent.press(screen.getByLabelText('Cancel'));

@@ -52,7 +52,7 @@ test('a purchase unlocks the form that led to it, which keeps its typed text', a
   expect(await getIsProOnServer()).toBe(true);
 });
 
-test('a cancelled purchase shows no error and leaves the user on free', async () => {
+test('a canceled purchase shows no error and leaves the user on free', async () => {
   const purchase = jest.fn(async () => null);
   await renderUpgrade({ purchase });
   await pressText(PURCHASE_LABEL);

@@ -33,13 +33,13 @@ test('a hung request times out', async () => {
   await expect(apiClient.request({ url: '/health', timeout: 20 })).rejects.toMatchObject({ code: 'timeout' });
 });
 
-test('an aborted request is reported as cancelled', async () => {
+test('an aborted request is reported as canceled', async () => {
   const controller = new AbortController();
   const response = apiClient.request({ url: '/health', signal: controller.signal });
 
   controller.abort();
 
-  await expect(response).rejects.toMatchObject({ code: 'cancelled' });
+  await expect(response).rejects.toMatchObject({ code: 'canceled' });
 });
 
 // Android fails a multipart body that has axios's default type, application/x-www-form-urlencoded.

@@ -164,7 +164,7 @@ test('a download to a full disk is a storage error', async () => {
   await expect(readFile('photo', id)).rejects.toMatchObject({ code: 'storage_error' });
 });
 
-test('cancelling ends a hung download', async () => {
+test('canceling ends a hung download', async () => {
   const id = await createRemoteFile('/photos', PNG_BUFFER);
   await backend.setFaults([{ mode: 'hang', pathPrefix: '/photos' }]);
   const download = store.dispatch(startOfflineDownload());

@@ -26,7 +26,7 @@ test.each([
   [1000, 4000, 392, 1568],
   [800, 600, 800, 600],
 ])('%i × %i becomes %i × %i', async (sourceWidth, sourceHeight, width, height) => {
-  const buffer = await createBlankImage(sourceWidth, sourceHeight).jpeg({ optimiseCoding: false }).toBuffer();
+  const buffer = await createBlankImage(sourceWidth, sourceHeight).jpeg({ optimizeCoding: false }).toBuffer();
 
   expect(await convertImage({ buffer })).toMatchObject({ width, height });
 });

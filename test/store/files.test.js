@@ -187,7 +187,7 @@ test('detectItems sends the tapped point', async () => {
   assert.equal(rows.length, 1);
 });
 
-test('detectItems can be cancelled', async () => {
+test('detectItems can be canceled', async () => {
   const { device, photoId } = await createSharedPhoto();
   await backend.setFaults([{ mode: 'hang', pathPrefix: '/scan' }]);
   const controller = new AbortController();
@@ -196,5 +196,5 @@ test('detectItems can be cancelled', async () => {
 
   controller.abort();
 
-  await assert.rejects(detection, { code: 'cancelled' });
+  await assert.rejects(detection, { code: 'canceled' });
 });

@@ -95,7 +95,7 @@ test('the user is notified when the download completes', async () => {
   ]);
 });
 
-test('a cancelled download resumes with the missing files only', async () => {
+test('a canceled download resumes with the missing files only', async () => {
   const { account, files, device } = await createInventory();
   await backend.setFaults([{ mode: 'hang', pathPrefix: '/attachments' }]);
   const requestedIds = [];
@@ -105,7 +105,7 @@ test('a cancelled download resumes with the missing files only', async () => {
     return sendRequest();
   };
   await device.dispatch(startOfflineDownload());
-  assert.equal(device.select(selectOfflineDownload).status, 'cancelled');
+  assert.equal(device.select(selectOfflineDownload).status, 'canceled');
   const storedIds = await listFileNames(device, account);
   assert.ok(storedIds.length > 0);
   requestedIds.length = 0;
@@ -118,7 +118,7 @@ test('a cancelled download resumes with the missing files only', async () => {
   assert.deepEqual([...storedIds, ...requestedIds].sort(), files.map((file) => file.id).sort());
 });
 
-test('a download can restart immediately after it is cancelled', async () => {
+test('a download can restart immediately after it is canceled', async () => {
   const { device } = await createInventory();
   device.dispatch(startOfflineDownload());
   await waitForRequest(device, '/photos');

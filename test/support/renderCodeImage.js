@@ -6,7 +6,7 @@ import sharp from 'sharp';
 
 const BACKGROUND_COLOR = '#A67C52';
 
-/** Each code is `{ data, x?, y?, side? }`, with its centre `x` and `y` pixels from the image's. Resolves to a JPEG. */
+/** Each code is `{ data, x?, y?, side? }`, with its center `x` and `y` pixels from the image's. Resolves to a JPEG. */
 export async function renderCodeImage(codes, { width = 720, height = 1280 } = {}) {
   const layers = await Promise.all(
     codes.map(async ({ data, x = 0, y = 0, side = 205 }) => ({

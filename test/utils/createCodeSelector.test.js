@@ -49,7 +49,7 @@ function startSelector(captureResults) {
 beforeEach(() => mock.timers.enable({ apis: ['setTimeout'] }));
 afterEach(() => mock.timers.reset());
 
-test('a label that covers the centre is selected with no delay', () => {
+test('a label that covers the center is selected with no delay', () => {
   const { selector, selectedIds } = startSelector();
   const label = createLabel({ x: 20 });
   selector.addResult(label);
@@ -59,24 +59,24 @@ test('a label that covers the centre is selected with no delay', () => {
 
 test('the nearest of stacked labels is selected once, in any event order', () => {
   const gridCells = [-1, 0, 1].flatMap((column) => [-2, -1, 0, 1, 2].map((row) => ({ column, row })));
-  const neighbourCells = gridCells.filter(({ column, row }) => column !== 0 || row !== 0);
+  const neighborCells = gridCells.filter(({ column, row }) => column !== 0 || row !== 0);
   const aimError = fc.integer({ min: -49, max: 49 });
 
   fc.assert(
-    fc.property(fc.shuffledSubarray(neighbourCells), fc.nat(), aimError, aimError, (cells, index, x, y) => {
+    fc.property(fc.shuffledSubarray(neighborCells), fc.nat(), aimError, aimError, (cells, index, x, y) => {
       const { selectedIds, emitFrames } = startSelector();
       const target = createLabel({ x, y });
-      const neighbours = cells.map(({ column, row }) =>
+      const neighbors = cells.map(({ column, row }) =>
         createLabel({ x: x + 100 * column, y: y + 100 * row }),
       );
-      emitFrames(neighbours.toSpliced(index % (cells.length + 1), 0, target), 1000);
+      emitFrames(neighbors.toSpliced(index % (cells.length + 1), 0, target), 1000);
       assert.deepEqual(selectedIds, [target.boxId]);
     }),
     { seed: 6, numRuns: 200 },
   );
 });
 
-test('a distant neighbour is never selected while the aimed label is unreadable', () => {
+test('a distant neighbor is never selected while the aimed label is unreadable', () => {
   const { selectedIds, emitFrames } = startSelector();
   emitFrames([createLabel({ y: -300 })], 10_000);
   assert.deepEqual(selectedIds, []);
@@ -146,7 +146,7 @@ test('time without a running camera does not count as out of view', () => {
   assert.deepEqual(selectedIds, [label.boxId]);
 });
 
-test('a label that reaches the centre does not wait for a capture in progress', () => {
+test('a label that reaches the center does not wait for a capture in progress', () => {
   const { selectedIds, emitFrames } = startSelector(() => new Promise(() => {}));
   const label = createLabel();
   emitFrames([createLabel({ y: 100 })], 2 * BATCH_DURATIONS_MS.frame);

@@ -1,4 +1,4 @@
-// Where a scanned code lies relative to the centre of a camera view or a photo.
+// Where a scanned code lies relative to the center of a camera view or a photo.
 import { extractBoxId } from '../../domain/qrPayload.js';
 
 const MAX_FRAME_SIDE = 250;
@@ -15,7 +15,7 @@ function getZone({ x, y }, size, viewSize) {
 
 /**
  * Converts an expo-camera result to `{ key, boxId, zone, offset, distance, side }`. `boxId` is null for a foreign
- * code. `zone` is 'center' (the code covers the centre point), 'frame' or 'outside'. A result with empty bounds
+ * code. `zone` is 'center' (the code covers the center point), 'frame' or 'outside'. A result with empty bounds
  * is placed on the edge of the frame, with a `side` of 0.
  */
 export function locateCode({ data, bounds }, viewSize) {
@@ -45,13 +45,13 @@ export function locateCode({ data, bounds }, viewSize) {
   };
 }
 
-/** Returns the box label nearest the centre, or the nearest foreign code if `codes` has no label. */
+/** Returns the box label nearest the center, or the nearest foreign code if `codes` has no label. */
 export function findBestCode(codes) {
   const sortedCodes = [...codes].sort((first, second) => first.distance - second.distance);
   return sortedCodes.find((code) => code.boxId) ?? sortedCodes[0];
 }
 
-/** Maps `bounds` in an image to a view that the image fills, centred and cropped. */
+/** Maps `bounds` in an image to a view that the image fills, centered and cropped. */
 export function convertToViewBounds({ origin, size }, imageSize, viewSize) {
   const scale = Math.max(viewSize.width / imageSize.width, viewSize.height / imageSize.height);
   return {

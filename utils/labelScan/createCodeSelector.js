@@ -1,14 +1,14 @@
 // Reduces the camera's stream of one-code events to a single selection of the code that the user aims at.
 import { findBestCode, locateCode } from './codeGeometry.js';
 
-/** How long events are batched before a decision. No code can be nearer than one that covers the centre. */
+/** How long events are batched before a decision. No code can be nearer than one that covers the center. */
 export const BATCH_DURATIONS_MS = { center: 0, frame: 150, outside: 400 };
 
 /** A selected code can be selected again once the running camera has reported nothing for this long. */
 export const IDLE_TIMEOUT_MS = 2500;
 
-// Distances from the centre, in code sides. Within the first, no other label fits nearer the centre. Within the
-// second, about 15 cm, the centre is taken to be on the label's own box.
+// Distances from the center, in code sides. Within the first, no other label fits nearer the center. Within the
+// second, about 15 cm, the center is taken to be on the label's own box.
 const UNAMBIGUOUS_DISTANCE = 0.75;
 const SAME_BOX_DISTANCE = 4;
 
@@ -54,7 +54,7 @@ export function createCodeSelector() {
     idleTimer = setTimeout(clearSelection, IDLE_TIMEOUT_MS);
   }
 
-  // A label outside the frame must be the only label, be near the centre and last for two batches.
+  // A label outside the frame must be the only label, be near the center and last for two batches.
   function isAimedAt(code) {
     if (!code.boxId || code.zone !== 'outside') return true;
     const labelCount = [...codesByKey.values()].filter(({ boxId }) => boxId).length;

@@ -27,7 +27,7 @@ function buildTextSvg(box, textArea) {
     .join('');
 }
 
-// The inner SVG clips its content, so that no glyph can reach a neighbouring label.
+// The inner SVG clips its content, so that no glyph can reach a neighboring label.
 function buildLabelSvg({ box, slot }, { label, isRotated, code, textArea }) {
   const rotation = isRotated ? ` translate(${label.height} 0) rotate(90)` : '';
   return `<g transform="translate(${slot.x} ${slot.y})${rotation}">

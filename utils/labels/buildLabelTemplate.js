@@ -1,7 +1,7 @@
 // The geometry that all labels of one format share, in PDF points.
 export const POINTS_PER_MM = 72 / 25.4;
 
-// Printers misregister by a millimetre or two, so nothing is drawn this close to a label's edge.
+// Printers misregister by a millimeter or two, so nothing is drawn this close to a label's edge.
 const MIN_MARGIN = 2 * POINTS_PER_MM;
 
 // Label printers cannot print on the first 3 mm (Brother) to 6 mm (Dymo) of a narrow roll's label.

@@ -26,7 +26,7 @@ function createLine(text, fontSize, top) {
   return { text, fontSize, top, baseline: top + fontSize * BASELINE_OFFSET };
 }
 
-/** Returns `{ text, fontSize, top, baseline }` for each line, centred vertically in `textArea`. */
+/** Returns `{ text, fontSize, top, baseline }` for each line, centered vertically in `textArea`. */
 export function layOutLabelText({ number, name }, textArea) {
   const { width, height } = textArea;
   const shortSide = Math.min(width, height);

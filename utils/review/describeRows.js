@@ -1,4 +1,4 @@
-// Derives what the review shows for its rows: order, numbers, colours and matches with the box's items.
+// Derives what the review shows for its rows: order, numbers, colors and matches with the box's items.
 import { OUTLINE_COLORS } from '../../constants/OutlineColors.js';
 import { getItemNameKey } from '../itemNames.js';
 import { containsPoint, getArea } from './regions.js';

@@ -11,7 +11,7 @@ const PROBLEMS_BY_ERROR_CODE = {
   detector_loading: { ...problems.loading, icon: 'hourglass', tone: 'accent' },
   detector_unavailable: { ...problems.unavailable, icon: 'construct', tone: 'warning' },
   scan_queue_full: { ...problems.busy, icon: 'time', tone: 'accent' },
-  cancelled: { ...problems.cancelled, icon: 'stop-circle', tone: 'neutral' },
+  canceled: { ...problems.canceled, icon: 'stop-circle', tone: 'neutral' },
 };
 
 const IMAGE_ERROR_CODES = ['image_too_large', 'unsupported_image', 'invalid_image', 'payload_too_large'];

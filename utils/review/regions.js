@@ -35,7 +35,7 @@ export function getIntersectionOverUnion(first, second) {
   return intersectionArea / (getArea(first) + getArea(second) - intersectionArea);
 }
 
-/** Returns a small region inside the photo, as nearly centred on `point` as the edges allow. */
+/** Returns a small region inside the photo, as nearly centered on `point` as the edges allow. */
 export function createRegionAround(point) {
   const getStart = (center) => clampValue(center - POINT_REGION_SIDE / 2, 0, 1 - POINT_REGION_SIDE);
   return { x: getStart(point.x), y: getStart(point.y), width: POINT_REGION_SIDE, height: POINT_REGION_SIDE };

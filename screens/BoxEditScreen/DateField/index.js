@@ -1,4 +1,4 @@
-// A labelled date picker with its error below. `value` and `minimum` are `yyyy-MM-dd` text.
+// A labeled date picker with its error below. `value` and `minimum` are `yyyy-MM-dd` text.
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../../../constants/Metrics';

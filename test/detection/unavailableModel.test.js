@@ -2,21 +2,20 @@
 import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { test } from 'node:test';
 import { createDevDetector } from '../../dev/detection/createDevDetector.js';
 import { createDetector } from '../../server/detection/createDetector.js';
 import { LOCALIZER_FILE } from '../../server/detection/modelFiles.js';
 import { createEventReporter } from '../../server/detection/reportDetectorEvent.js';
 import { createTemporaryDirectory, SMALL_JPEG } from '../server/support/fixtures.js';
-import { startLoopbackServer } from '../support/backend/startLoopbackServer.js';
+import { startEmptyMirror } from './support/startEmptyMirror.js';
 import { waitForStatus } from './support/waitForStatus.js';
 
-const emptyMirror = await startLoopbackServer((_request, response) => response.writeHead(404).end());
-after(() => emptyMirror.close());
+const modelUrl = await startEmptyMirror();
 
 function getFirstEvent(testContext, modelDirectory) {
   return new Promise((resolve) => {
-    const detector = createDetector({ modelDirectory, modelUrl: emptyMirror.url, onEvent: resolve });
+    const detector = createDetector({ modelDirectory, modelUrl, onEvent: resolve });
     testContext.after(() => detector.close());
   });
 }
@@ -64,7 +63,7 @@ test('the development detector answers with CenterNet and says so', async (t) =>
   const log = t.mock.method(console, 'log', () => {});
   const detector = createDevDetector({
     modelDirectory: createTemporaryDirectory(),
-    modelUrl: emptyMirror.url,
+    modelUrl,
   });
   t.after(() => detector.close());
   await waitForStatus(detector, 'ready');

@@ -1,6 +1,8 @@
 // Geometry of bounding boxes. A box is { x, y, width, height } in fractions of the upright image.
 export const FULL_IMAGE_BOX = { x: 0, y: 0, width: 1, height: 1 };
 
+const INSIDE_CONTAINMENT = 0.7;
+
 export const getArea = (box) => box.width * box.height;
 
 export function intersectBoxes(first, second) {
@@ -22,6 +24,9 @@ export function computeIou(first, second) {
 
 /** The fraction of `inner` that lies within `outer`. */
 export const computeContainment = (inner, outer) => getArea(intersectBoxes(inner, outer)) / getArea(inner);
+
+/** Boxes are approximate, so `inner` may protrude a little. */
+export const isInside = (inner, outer) => computeContainment(inner, outer) > INSIDE_CONTAINMENT;
 
 /** The fraction of the smaller box that lies within the larger one. */
 export const computeOverlap = (first, second) =>

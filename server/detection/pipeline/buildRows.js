@@ -1,10 +1,12 @@
 // Turns detections into the rows of a scan result: one row per name, counted, best first.
-import { computeContainment, computeOverlap, getArea } from './boxes.js';
+import { computeOverlap, getArea, isInside } from './boxes.js';
 import { computeDotProduct } from './vectors.js';
 
 export const CONFIDENCE = {
+  // A detection is offered at all.
+  possible: 0.04,
   // A row starts selected.
-  likely: 0.22,
+  likely: 0.23,
   // A further detection of the same name adds to the quantity.
   countable: 0.35,
   // A detection is taken to be one whole object.
@@ -13,19 +15,21 @@ export const CONFIDENCE = {
 const MAX_UNLIKELY_ROWS = 6;
 const MAX_ALTERNATIVES = 3;
 const DUPLICATE_OVERLAP = 0.4;
-const MEMBER_CONTAINMENT = 0.8;
 const PAIR_SIMILARITY = 0.85;
 
-export const compareConfidences = (first, second) => second.confidence - first.confidence;
+const compareConfidences = (first, second) => second.confidence - first.confidence;
 
-/** A bin full of toys is itself named "Toy", and would hide the toys as its duplicates. */
-function isGroup({ box, generalName }, detections) {
-  const members = detections.filter(
-    (member) =>
-      member.generalName === generalName &&
-      member.confidence > CONFIDENCE.certain &&
-      getArea(member.box) < getArea(box) / 2 &&
-      computeContainment(member.box, box) > MEMBER_CONTAINMENT,
+/**
+ * A box around two or more convincing items is their container or a heap of them. A bin full of toys is
+ * itself named "Toy", and would otherwise hide the toys as its duplicates.
+ */
+function isGroup({ box, confidence }, items) {
+  const minMemberConfidence = Math.min(Math.max(confidence, CONFIDENCE.countable), CONFIDENCE.certain);
+  const members = items.filter(
+    (item) =>
+      item.confidence > minMemberConfidence &&
+      getArea(item.box) < getArea(box) / 2 &&
+      isInside(item.box, box),
   );
   return members.length >= 2;
 }
@@ -33,13 +37,17 @@ function isGroup({ box, generalName }, detections) {
 const isDuplicate = (first, second) =>
   first.generalName === second.generalName && computeOverlap(first.box, second.box) > DUPLICATE_OVERLAP;
 
-function selectDistinctItems(detections) {
-  const items = [];
-  for (const detection of detections.toSorted(compareConfidences)) {
-    if (detection.isBackground || isGroup(detection, detections)) continue;
-    if (!items.some((item) => isDuplicate(item, detection))) items.push(detection);
+/** Returns the detections that are not background, groups or duplicates, most confident first. */
+export function selectDistinctItems(detections) {
+  const items = detections
+    .filter(({ isBackground, confidence }) => !isBackground && confidence > CONFIDENCE.possible)
+    .sort(compareConfidences);
+  const distinctItems = [];
+  for (const item of items) {
+    if (!isGroup(item, items) && !distinctItems.some((other) => isDuplicate(other, item)))
+      distinctItems.push(item);
   }
-  return items;
+  return distinctItems;
 }
 
 const isPair = (first, second) =>

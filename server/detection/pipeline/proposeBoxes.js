@@ -27,7 +27,8 @@ function toImageBox(box, tileBox) {
   });
 }
 
-async function collectVotes(image, tile, localizeObjects) {
+/** Returns the whole objects that `tile` shows, as `[{ box, score, tile }]` in fractions of the image. */
+export async function collectVotes(image, tile, localizeObjects) {
   return (await localizeObjects(image, tile))
     .filter(({ box, score }) => score >= MIN_VOTE_SCORE && !isTruncated(box, tile.box))
     .map(({ box, score }) => ({ box: toImageBox(box, tile.box), score, tile }))

@@ -1,4 +1,5 @@
 // Every field of a box.
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -24,7 +25,9 @@ function TermField({ kind, field, values, updateForm }) {
 
 function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
   const createSetter = (field) => (value) => updateForm((form) => setFields(form, { [field]: value }));
-  const createRemover = (collection) => (id) => updateForm((form) => removeRecord(form, collection, id));
+  const removeFormRecord = useDoubleTapGuard(
+    useCallback((collection, id) => updateForm((form) => removeRecord(form, collection, id)), [updateForm]),
+  );
   const getRevealRequest = (field) => firstError?.key === field && firstError;
 
   return (
@@ -46,8 +49,14 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
         errors={errors}
         firstError={firstError}
         updateForm={updateForm}
+        removeFormRecord={removeFormRecord}
       />
-      <PhotosField boxId={boxId} isNew={isNew} photos={values.photos} onRemove={createRemover('photos')} />
+      <PhotosField
+        boxId={boxId}
+        isNew={isNew}
+        photos={values.photos}
+        onRemove={(id) => removeFormRecord('photos', id)}
+      />
       <TermField kind="location" field="locationId" values={values} updateForm={updateForm} />
       <TermField kind="category" field="categoryId" values={values} updateForm={updateForm} />
       <ScrollTarget revealRequest={getRevealRequest('tagIds')} style={styles.tags}>
@@ -76,7 +85,7 @@ function BoxFields({ boxId, isNew, values, errors, firstError, updateForm }) {
           onAddAttachment={(attachment) =>
             updateForm((form) => addRecords(form, 'attachments', [attachment]))
           }
-          onRemoveAttachment={createRemover('attachments')}
+          onRemoveAttachment={(id) => removeFormRecord('attachments', id)}
         />
       </ScrollTarget>
     </AutoScrollView>

@@ -14,13 +14,23 @@ import { MIN_TOUCH_SIZE } from '../../constants/Metrics';
 import { TYPE_SCALE } from '../../constants/TypeScale';
 import { useInputFocus } from '../../hooks/useInputFocus';
 import { strings } from '../../locales';
-import { removeRecord, updateItem } from '../../utils/boxForm';
+import { updateItem } from '../../utils/boxForm';
 
-function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, onActivate, onAddNext }) {
+function ItemRow({
+  item,
+  error,
+  revealRequest,
+  isActive,
+  isNarrow,
+  updateForm,
+  removeFormRecord,
+  onActivate,
+  onAddNext,
+}) {
   const { isFocused, focusHandlers } = useInputFocus(() => onActivate(item.id));
   const [isTypingName, setIsTypingName] = useState(false);
   const { unnamed, notePlaceholder, formatNoteLabel, formatRemoveLabel } = strings.boxEdit.items;
-  const spokenName = item.name || unnamed;
+  const accessibleName = item.name || unnamed;
 
   function changeItem(fields) {
     updateForm((form) => updateItem(form, { id: item.id, ...fields }));
@@ -34,7 +44,7 @@ function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, o
   const controls = (
     <>
       <QuantityStepper
-        itemName={spokenName}
+        itemName={accessibleName}
         value={item.quantity}
         onChange={(quantity) => changeItem({ quantity })}
         {...focusHandlers}
@@ -43,8 +53,8 @@ function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, o
         icon="close"
         size={20}
         color="mutedText"
-        label={formatRemoveLabel(spokenName)}
-        onPress={() => updateForm((form) => removeRecord(form, 'items', item.id))}
+        label={formatRemoveLabel(accessibleName)}
+        onPress={() => removeFormRecord('items', item.id)}
       />
     </>
   );
@@ -69,7 +79,7 @@ function ItemRow({ item, error, revealRequest, isActive, isNarrow, updateForm, o
       )}
       {(isActive || Boolean(item.note)) && (
         <BaseTextInput
-          aria-label={formatNoteLabel(spokenName)}
+          aria-label={formatNoteLabel(accessibleName)}
           placeholder={notePlaceholder}
           value={item.note ?? ''}
           onChangeText={(note) => changeItem({ note })}

@@ -17,7 +17,15 @@ const INITIAL_ROW_COUNT = 10;
 // Below this window width, in units of the font scale, a row's controls move under its name.
 const MIN_SINGLE_LINE_WIDTH = 290;
 
-export default function ItemsField({ boxId, isNew, items, errors, firstError, updateForm }) {
+export default function ItemsField({
+  boxId,
+  isNew,
+  items,
+  errors,
+  firstError,
+  updateForm,
+  removeFormRecord,
+}) {
   const palette = usePalette();
   const { createId } = useServices();
   const { width, fontScale } = useWindowDimensions();
@@ -47,6 +55,7 @@ export default function ItemsField({ boxId, isNew, items, errors, firstError, up
             isActive={item.id === activeItemId}
             isNarrow={width / fontScale < MIN_SINGLE_LINE_WIDTH}
             updateForm={updateForm}
+            removeFormRecord={removeFormRecord}
             onActivate={setActiveItemId}
             onAddNext={index === items.length - 1 ? addBlankItem : undefined}
           />

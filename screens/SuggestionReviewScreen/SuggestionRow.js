@@ -29,7 +29,7 @@ export default function SuggestionRow({ row, editor, error }) {
   const isHighlighted = editor.highlight?.rowId === row.id;
   const shouldRevealRow = isHighlighted && !editor.highlight.shouldRevealPhoto;
   const isNarrow = width / fontScale < MIN_SINGLE_LINE_WIDTH;
-  const spokenName = row.name || strings.boxEdit.items.unnamed;
+  const accessibleName = row.name || strings.boxEdit.items.unnamed;
 
   const changeRow = (fields) => editor.changeRow(row.id, fields);
 
@@ -55,7 +55,7 @@ export default function SuggestionRow({ row, editor, error }) {
   const selectName = (name) => changeName(name, { isTyped: false });
   const stepper = (
     <QuantityStepper
-      itemName={spokenName}
+      itemName={accessibleName}
       value={row.quantity}
       onChange={(quantity) => changeRow({ quantity })}
       {...focusHandlers}
@@ -80,7 +80,7 @@ export default function SuggestionRow({ row, editor, error }) {
           <Touchable
             role="checkbox"
             aria-checked={row.isSelected}
-            aria-label={spokenName}
+            aria-label={accessibleName}
             onPress={toggleSelection}
             style={styles.checkbox}
           >
@@ -90,7 +90,7 @@ export default function SuggestionRow({ row, editor, error }) {
             <RowCrop
               row={row}
               photos={editor.photos}
-              label={strings.suggestions.formatHighlightLabel(row.number, spokenName)}
+              label={strings.suggestions.formatHighlightLabel(row.number, accessibleName)}
               onPress={toggleHighlight}
             />
           )}

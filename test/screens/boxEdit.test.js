@@ -93,6 +93,22 @@ test('saved items can be changed and removed', async () => {
   await waitForServerBox(account, { items: [{ name: 'Mug', quantity: 5 }] });
 });
 
+test.each([
+  ['a double tap on Remove removes one item', 150, ['Kettle', 'Pan']],
+  ['two separate taps on Remove remove two items', 600, ['Pan']],
+])('%s', async (_title, intervalMs, expectedNames) => {
+  await openEditForm({ items: [{ name: 'Mug' }, { name: 'Kettle' }, { name: 'Pan' }] });
+  const nowSpy = jest.spyOn(performance, 'now');
+
+  for (const pressTime of [0, intervalMs]) {
+    nowSpy.mockReturnValue(pressTime);
+    fireEvent.press(screen.getAllByRole('button', { name: /^Remove / })[0]);
+  }
+  nowSpy.mockImplementation(Date.now);
+
+  expect(screen.getAllByLabelText('Item name').map(({ props }) => props.value)).toEqual(expectedNames);
+});
+
 test('the return key in the last item starts the next one', async () => {
   await openEditForm({ items: [{ name: 'Mug' }] });
 

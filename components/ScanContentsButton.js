@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../hooks/useAsyncAction';
 import { strings } from '../locales';
-import { openReview } from '../services/draftNavigation';
+import { openReview } from '../services/navigation';
 import { runSyncCycle, selectIsOnline } from '../store';
 import { selectFormBox } from '../store/boxFormThunks';
 import { addReviewPhoto, selectReview } from '../store/reviewThunks';

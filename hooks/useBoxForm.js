@@ -1,4 +1,5 @@
 // The values, errors and save action of the form that edits `box`.
+import { buildBoxSave, validateBoxForm } from '../utils/boxFormChanges';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -7,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback';
 import { saveBox, selectHasProForBox } from '../store';
 import { deleteBoxForm, selectBoxForm, updateBoxForm } from '../store/boxFormThunks';
-import { applyBoxForm, buildBoxSave, createBoxForm, validateBoxForm } from '../utils/boxForm';
+import { applyBoxForm, createBoxForm } from '../utils/boxForm';
 import { useAsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
 

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePendingPhotoRecovery } from '../../hooks/usePendingPhotoRecovery';
 import { strings } from '../../locales';
-import { openBoxForm, openReview } from '../../services/draftNavigation';
+import { openBoxForm, openReview } from '../../services/navigation';
 import { selectDrafts } from '../../store';
 import { selectBoxForm, selectFormBox } from '../../store/boxFormThunks';
 import { deleteFormAndReview, selectReview } from '../../store/reviewThunks';
@@ -30,7 +29,7 @@ function getTitle(form) {
 export default function DraftNotice({ style }) {
   const boxIds = useSelector(selectDraftBoxIds, shallowEqual);
   const isFocused = useIsFocused();
-  usePendingPhotoRecovery();
+
   // A draft that is being edited changes on each keystroke, while this screen is hidden behind the form.
   if (!isFocused) return null;
   return boxIds.map((boxId) => <BoxDraftNotice key={boxId} boxId={boxId} style={style} />);

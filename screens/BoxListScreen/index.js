@@ -1,4 +1,5 @@
 // The Boxes tab: every active box, filtered and sorted.
+import { usePendingPhotoRecovery } from '../../hooks/usePendingPhotoRecovery';
 import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 
@@ -11,6 +12,7 @@ export default function BoxListScreen() {
   const boxes = useActiveBoxes();
   const listRef = useRef(null);
   useScrollToTop(listRef);
+  usePendingPhotoRecovery();
 
   return (
     <ScreenContainer>

@@ -7,7 +7,7 @@ import StoredPhoto from '../../components/StoredPhoto';
 import { RADIUS } from '../../constants/Metrics';
 import { PHOTO_SCRIM_COLOR } from '../../constants/OutlineColors';
 import { strings } from '../../locales';
-import { listOutlines } from '../../utils/review/describeRows';
+import { listOutlines } from '../../utils/review/outlines';
 import { clampPoint, getRegionFrame } from '../../utils/review/regions';
 import Outline from './Outline';
 

@@ -9,7 +9,7 @@ import { CARD_GAP, GUTTER, MIN_TOUCH_SIZE, RADIUS } from '../../constants/Metric
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 import { fitSize } from '../../utils/fitSize';
-import { findRowAtPoint } from '../../utils/review/describeRows';
+import { findRowAtPoint } from '../../utils/review/outlines';
 import OutlinedPhoto from './OutlinedPhoto';
 import ScanProgress from './ScanProgress';
 

@@ -1,18 +1,16 @@
 // The pure rules of the box form.
+import { buildBoxSave, hasUnsavedChanges, validateBoxForm } from '../../utils/boxFormChanges.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import {
   addRecords,
   applyBoxForm,
-  buildBoxSave,
   createBlankBox,
   createBoxForm,
-  hasUnsavedChanges,
   removeRecord,
   setFields,
   updateItem,
-  validateBoxForm,
 } from '../../utils/boxForm.js';
 
 const MUG = { id: 'mug', name: 'Mug', quantity: 6, note: null };

@@ -1,4 +1,5 @@
 // The pure rules of a suggestion review.
+import { findRowAtPoint } from '../../utils/review/outlines.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -6,7 +7,7 @@ import * as fc from 'fast-check';
 
 import { itemFieldsSchema } from '../../domain/schemas.js';
 import { buildReviewChanges } from '../../utils/review/buildReviewChanges.js';
-import { describeRows, findRowAtPoint } from '../../utils/review/describeRows.js';
+import { describeRows } from '../../utils/review/describeRows.js';
 import { describeScanProblem } from '../../utils/review/describeScanProblem.js';
 import { getCropLayout } from '../../utils/review/regions.js';
 import {

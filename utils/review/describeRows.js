@@ -1,12 +1,6 @@
 // Derives what the review shows for its rows: order, numbers, colors and matches with the box's items.
 import { OUTLINE_COLORS } from '../../constants/OutlineColors.js';
 import { getItemNameKey } from '../itemNames.js';
-import { containsPoint, getArea } from './regions.js';
-
-// As a fraction of the photo. It includes the number on an outline's corner.
-const TOUCH_TOLERANCE = 0.03;
-// A larger unsure outline would intercept the taps on every missed object inside it.
-const MAX_UNSURE_TARGET_AREA = 0.5;
 
 /**
  * Returns the rows of `review`, likely ones first. Each gains `color`, `existingItem` (the one of `boxItems`
@@ -30,19 +24,4 @@ export function describeRows(review, boxItems) {
   return orderedRows.map((row) =>
     row.regions.length > 0 ? { ...row, number: outlinedRows.indexOf(row) + 1 } : row,
   );
-}
-
-/** Returns `{ row, region }` for each outline on a photo, largest first. */
-export function listOutlines(rows, photoId) {
-  return rows
-    .flatMap((row) => row.regions.map((region) => ({ row, region })))
-    .filter(({ region }) => region.photoId === photoId)
-    .sort((first, second) => getArea(second.region) - getArea(first.region));
-}
-
-/** Returns the row of the smallest outline that contains `point`, if there is one. */
-export function findRowAtPoint(rows, photoId, point) {
-  return listOutlines(rows, photoId)
-    .filter(({ row, region }) => row.isLikely || getArea(region) <= MAX_UNSURE_TARGET_AREA)
-    .findLast(({ region }) => containsPoint(region, point, TOUCH_TOLERANCE))?.row;
 }

@@ -10,7 +10,7 @@ import Dialog from './Dialog';
 export default function CameraDeniedDialog({ isVisible, onChooseFromLibrary, onClose }) {
   const { runAfterDismiss, handleDismiss } = useDismissCallback();
   const [showSettings] = useAsyncAction(Linking.openSettings);
-  const { title, message, openSettings, choose } = strings.boxEdit.cameraDenied;
+  const { title, message, choose } = strings.boxEdit.cameraDenied;
 
   function runAction(action) {
     onClose();
@@ -26,7 +26,7 @@ export default function CameraDeniedDialog({ isVisible, onChooseFromLibrary, onC
       onClose={onClose}
       onDismiss={handleDismiss}
     >
-      <Button label={openSettings} onPress={() => runAction(showSettings)} />
+      <Button label={strings.common.openSettings} onPress={() => runAction(showSettings)} />
       <Button variant="secondary" label={choose} onPress={() => runAction(onChooseFromLibrary)} />
       <Button variant="plain" isCompact label={strings.common.cancel} onPress={onClose} />
     </Dialog>

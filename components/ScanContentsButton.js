@@ -26,7 +26,7 @@ export default function ScanContentsButton({
   const box = useSelector((state) => selectFormBox(state, { boxId, isNew }));
   const hasReview = useSelector((state) => selectReview(state, boxId) !== undefined);
   const isOnline = useSelector(selectIsOnline);
-  const { scan, scanFromLibrary, scanAdvice, resume, needsConnection, offlineAdvice } = strings.suggestions;
+  const { scan, scanFromLibrary, scanAdvice, resume, offlineAdvice } = strings.suggestions;
 
   const showReview = () => openReview({ boxId, destination });
   const [checkConnection, isCheckingConnection] = useAsyncAction(() =>
@@ -48,7 +48,7 @@ export default function ScanContentsButton({
         <Button
           variant="secondary"
           icon="cloud-offline-outline"
-          label={needsConnection}
+          label={strings.common.needsConnection}
           isBusy={isCheckingConnection}
           onPress={checkConnection}
         />

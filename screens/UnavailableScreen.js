@@ -13,7 +13,7 @@ export default function UnavailableScreen({ screenTitle, title, message }) {
       <ScreenHeader title={screenTitle} />
       <ScreenScrollView>
         <EmptyState icon="cube-outline" title={title} message={message}>
-          <Button variant="tinted" label={strings.boxEdit.notEditable.action} onPress={navigateBack} />
+          <Button variant="tinted" label={strings.common.goBack} onPress={navigateBack} />
         </EmptyState>
       </ScreenScrollView>
     </ScreenContainer>

@@ -26,7 +26,7 @@ function selectUnusedTagColor(state) {
  * discards the input: it is kept when a press on the scrim or the back button closes the dialog.
  */
 export default function TermDialog({ isVisible, kind, term, onSubmit, onClose }) {
-  const kindStrings = strings.organize.kinds[kind];
+  const messages = strings.organize.kinds[kind];
   const unusedColor = useSelector(selectUnusedTagColor);
   const [edits, setEdits] = useState({});
   const [errorMessage, setErrorMessage] = useState();
@@ -55,10 +55,10 @@ export default function TermDialog({ isVisible, kind, term, onSubmit, onClose })
   );
 
   return (
-    <Dialog isVisible={isVisible} title={term ? kindStrings.edit : kindStrings.create} onClose={onClose}>
+    <Dialog isVisible={isVisible} title={term ? messages.edit : messages.create} onClose={onClose}>
       <TextField
         label={strings.organize.nameLabel}
-        placeholder={kindStrings.placeholder}
+        placeholder={messages.placeholder}
         value={name}
         error={errorMessage}
         autoFocus

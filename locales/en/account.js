@@ -1,15 +1,11 @@
 // Strings of the Settings tab, the account notices and the list of rejected changes.
-function formatCount(count, noun) {
-  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
-}
+import { formatCount } from './formatCount.js';
 
 export default {
   offline: 'Offline',
   formatVersion: (version) => `Underlid ${version}`,
   plan: {
     free: 'Free plan',
-    pro: 'Underlid Pro',
-    upgrade: 'Upgrade to Pro',
     benefits: 'Add reminders, receipts and manuals to your boxes',
   },
   verification: {
@@ -26,7 +22,7 @@ export default {
     formatMessage: (previousNumber) =>
       `Another phone used #${previousNumber} first. A label you already printed still scans.`,
     formatOtherCount: (count) =>
-      count === 1 ? '1 more box has a new number.' : `${count} more boxes have new numbers.`,
+      formatCount(count, 'more box has a new number.', 'more boxes have new numbers.'),
     reprint: 'Reprint label',
   },
   links: {
@@ -97,7 +93,6 @@ export default {
     introduction: 'These changes are only on this phone. They stay here until you retry or discard them.',
     empty: { title: 'Nothing left to sort out', message: "A change that can't sync shows up here." },
     pending: { title: 'Waiting to sync', message: "A change that still can't sync comes back here." },
-    goBack: 'Go back',
     retryAll: 'Retry all',
     discardAll: 'Discard all',
     formatDiscardTitle: (count) => (count === 1 ? 'Discard this change?' : `Discard ${count} changes?`),

@@ -9,7 +9,6 @@ export default {
   addItems: 'Add items',
   printLabel: 'Print label',
   share: 'Share',
-  formatQuantity: (quantity) => `× ${quantity}`,
   formatShowAll: (count) => `Show all ${count} items`,
   empty: {
     title: 'Nothing in this box yet',
@@ -17,7 +16,6 @@ export default {
     readOnlyMessage: "Its owner hasn't listed any items.",
   },
   photos: 'Photos',
-  formatPhotoPosition: (position, count) => `Photo ${position} of ${count}`,
   details: 'Details',
   category: 'Category',
   tags: 'Tags',

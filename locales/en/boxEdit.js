@@ -1,5 +1,7 @@
 // Strings of the box form, its item and photo controls, and the notice about unfinished work.
+import common from './common.js';
 import errors from './errors.js';
+import { formatCount } from './formatCount.js';
 
 export default {
   newTitle: 'New box',
@@ -26,12 +28,11 @@ export default {
     take: 'Take a photo',
     choose: 'Choose photos from library',
     formatRemoveLabel: (number) => `Remove photo ${number}`,
-    formatFailedCount: (count) => (count === 1 ? "Couldn't add 1 photo" : `Couldn't add ${count} photos`),
+    formatFailedCount: (count) => `Couldn't add ${formatCount(count, 'photo')}`,
   },
   cameraDenied: {
-    title: 'Camera access is off',
+    title: common.cameraDenied,
     message: 'Allow the camera in Settings, or use a photo that you already have.',
-    openSettings: 'Open Settings',
     choose: 'Choose from library',
   },
   unsavedChanges: {
@@ -43,7 +44,6 @@ export default {
     missing: errors.noAccess,
     trashed: { title: 'This box is in your trash', message: 'Restore it from Trash to change it.' },
     readOnly: { title: 'You can only view this box', message: 'Ask its owner to make you an editor.' },
-    action: 'Go back',
   },
   draft: {
     newBoxTitle: 'Unsaved new box',

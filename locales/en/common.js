@@ -1,4 +1,6 @@
 // Strings that several screens share.
+import { formatCount } from './formatCount.js';
+
 export default {
   appName: 'Underlid',
   add: 'Add',
@@ -11,16 +13,21 @@ export default {
   dismiss: 'Dismiss',
   done: 'Done',
   edit: 'Edit',
+  goBack: 'Go back',
   loading: 'Loading',
-  remove: 'Remove',
+  openSettings: 'Open Settings',
   restore: 'Restore',
   retry: 'Retry',
   save: 'Save',
   undo: 'Undo',
+  cameraDenied: 'Camera access is off',
+  needsConnection: 'Needs connection',
   photoUnavailable: 'This photo is not on your phone yet',
   tabs: { index: 'Boxes', scan: 'Scan', search: 'Search', settings: 'Settings' },
   formatTabPosition: (number, count) => `tab, ${number} of ${count}`,
   formatBoxNumber: (number) => `#${number}`,
-  formatItemCount: (count) => (count === 1 ? '1 item' : `${count} items`),
-  formatBoxCount: (count) => (count === 1 ? '1 box' : `${count} boxes`),
+  formatItemCount: (count) => formatCount(count, 'item'),
+  formatBoxCount: (count) => formatCount(count, 'box', 'boxes'),
+  formatQuantity: (quantity) => `× ${quantity}`,
+  formatPhotoPosition: (number, count) => `Photo ${number} of ${count}`,
 };

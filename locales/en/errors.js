@@ -9,14 +9,15 @@ import {
   MIN_PASSWORD_LENGTH,
   MIN_QUANTITY,
 } from '../../domain/limits.js';
+import common from './common.js';
 
 const NO_ACCESS_TITLE = "You don't have access to this box";
 
 export default {
   unexpected: 'Something went wrong. Try again.',
   byCode: {
-    network_error: 'Needs connection',
-    timeout: 'Needs connection',
+    network_error: common.needsConnection,
+    timeout: common.needsConnection,
     storage_error: "Couldn't save on this phone. Free up some space and try again.",
     unauthenticated: 'Sign in again.',
     invalid_credentials: 'Wrong email or password.',

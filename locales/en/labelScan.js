@@ -1,4 +1,5 @@
 // Strings of the Scan tab.
+import common from './common.js';
 import errors from './errors.js';
 
 export default {
@@ -27,10 +28,9 @@ export default {
   },
   formatBoxTitle: ({ number, name }) => `#${number} ${name}`,
   permission: {
-    title: 'Camera access is off',
+    title: common.cameraDenied,
     message: 'Underlid needs the camera to read box labels. You can also type a box number or pick a photo.',
     allow: 'Allow camera',
-    openSettings: 'Open Settings',
     browserInstructions: "Allow the camera in this site's settings, next to the address bar.",
   },
   cameraFailed: {

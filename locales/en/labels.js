@@ -1,8 +1,9 @@
 // Strings of the Labels screen.
+import { formatCount } from './formatCount.js';
+
 const MM_PER_INCH = 25.4;
 const NO_BREAK_SPACE = '\u00a0';
 
-const formatLabelCount = (count) => (count === 1 ? '1 label' : `${count} labels`);
 const formatBoxName = ({ number, name }) => `${name}, box ${number}`;
 
 function formatSize(label, displayUnit) {
@@ -25,7 +26,7 @@ export default {
     deselectAll: 'Deselect all',
     shared: 'Shared with you',
     formatCount: (selectedCount, boxCount) => `${selectedCount} of ${boxCount} selected`,
-    formatContinue: (count) => (count === 0 ? 'Preview labels' : `Preview ${formatLabelCount(count)}`),
+    formatContinue: (count) => (count === 0 ? 'Preview labels' : `Preview ${formatCount(count, 'label')}`),
   },
   options: {
     kinds: { sheet: 'Sheet', thermal: 'Thermal' },

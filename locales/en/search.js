@@ -8,7 +8,6 @@ export default {
   noResults: { title: 'Nothing found', message: 'Check the spelling or try fewer words.' },
   groups: { boxes: 'Boxes', items: 'Items', locations: 'Locations' },
   formatShowAll: (count, groupTitle) => `Show all ${count} ${groupTitle.toLowerCase()}`,
-  formatQuantity: (quantity) => `× ${quantity}`,
   location: {
     empty: { title: 'No boxes here', message: 'Choose this location when you add or edit a box.' },
     missing: { title: 'This location no longer exists', message: 'Its boxes are still in your list.' },

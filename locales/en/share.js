@@ -27,5 +27,4 @@ export default {
   notOwnerTitle: 'Only the owner can share this box',
   formatNotOwnerMessage: (ownerEmail, role) =>
     `You're ${ROLE_PHRASES[role]}. Ask ${ownerEmail} to invite someone.`,
-  goBack: 'Go back',
 };

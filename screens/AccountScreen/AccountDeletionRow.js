@@ -33,7 +33,7 @@ export default function AccountDeletionRow({ email }) {
       <ListRow
         title={messages.label}
         titleColor="dangerText"
-        subtitle={!isOnline && strings.errors.byCode.network_error}
+        subtitle={!isOnline && strings.common.needsConnection}
         leading={<IconTile tone="danger" icon="person-remove-outline" />}
         trailing={isDeleting && <Spinner />}
         isDisabled={isDeleting}

@@ -19,7 +19,7 @@ export default function ProfileCard({ user }) {
           </AppText>
         )}
         {user.isPro ? (
-          <Badge tone="success" icon="diamond" label={strings.account.plan.pro} style={styles.badge} />
+          <Badge tone="success" icon="diamond" label={strings.pro.title} style={styles.badge} />
         ) : (
           <Badge label={strings.account.plan.free} style={styles.badge} />
         )}

@@ -17,7 +17,7 @@ export default function UpgradeBanner() {
         <Icon name="diamond" size={24} color="onFill" />
         <View style={styles.text}>
           <AppText variant="bodyStrong" color="onFill">
-            {strings.account.plan.upgrade}
+            {strings.pro.upgrade}
           </AppText>
           <AppText variant="caption" color="onFill">
             {strings.account.plan.benefits}

@@ -20,7 +20,7 @@ export default function BoxPhotos({ boxId, photos }) {
         contentContainerStyle={styles.content}
         renderItem={({ item: photo, index }) => (
           <Touchable
-            aria-label={strings.boxDetail.formatPhotoPosition(index + 1, photos.length)}
+            aria-label={strings.common.formatPhotoPosition(index + 1, photos.length)}
             onPress={() => router.navigate(`/box/${boxId}/photos?photoId=${photo.id}`)}
           >
             <StoredPhoto photoId={photo.id} style={styles.thumbnail} />

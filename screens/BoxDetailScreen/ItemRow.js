@@ -10,7 +10,7 @@ import { strings } from '../../locales';
 
 function ItemRow({ item, isFirst, isLast }) {
   const palette = usePalette();
-  const quantity = strings.boxDetail.formatQuantity(item.quantity);
+  const quantity = strings.common.formatQuantity(item.quantity);
 
   return (
     <View

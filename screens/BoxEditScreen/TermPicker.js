@@ -16,7 +16,7 @@ const COLLAPSED_TERM_COUNT = 8;
 /** `value` is an array of ids if `kind` is 'tag', and otherwise an id or null. A second press deselects. */
 function TermPicker({ kind, ownerId, value, onChange }) {
   const dispatch = useDispatch();
-  const kindStrings = strings.organize.kinds[kind];
+  const messages = strings.organize.kinds[kind];
   const terms = useSelector((state) => selectTerms(state, kind, ownerId));
   const isOwner = useSelector((state) => selectUser(state)?.id === ownerId);
   const selectedIds = kind === 'tag' ? value : [value];
@@ -38,8 +38,8 @@ function TermPicker({ kind, ownerId, value, onChange }) {
 
   return (
     <View style={styles.field}>
-      <AppText variant="label">{kindStrings.fieldLabel}</AppText>
-      <View role="group" aria-label={kindStrings.fieldLabel} style={styles.chips}>
+      <AppText variant="label">{messages.fieldLabel}</AppText>
+      <View role="group" aria-label={messages.fieldLabel} style={styles.chips}>
         {visibleTerms.map((term) => {
           const isSelected = selectedIds.includes(term.id);
           return (
@@ -64,8 +64,8 @@ function TermPicker({ kind, ownerId, value, onChange }) {
             variant="tinted"
             isCompact
             icon="add"
-            label={terms.length === 0 ? kindStrings.create : strings.organize.createShort}
-            aria-label={kindStrings.create}
+            label={terms.length === 0 ? messages.create : strings.organize.createShort}
+            aria-label={messages.create}
             onPress={() => setIsDialogVisible(true)}
             style={styles.createButton}
           />

@@ -15,7 +15,7 @@ import { strings } from '../../locales';
 import { selectActiveBoxes, selectTrashedBoxes } from '../../store';
 import { parseQuery } from '../../utils/search/searchQuery';
 
-const dialogStrings = strings.labelScan.numberDialog;
+const messages = strings.labelScan.numberDialog;
 
 export default function BoxNumberDialog({ isVisible, onSelect, onClose }) {
   const { runAfterDismiss, handleDismiss } = useDismissCallback();
@@ -26,7 +26,7 @@ export default function BoxNumberDialog({ isVisible, onSelect, onClose }) {
   }
 
   return (
-    <Dialog isVisible={isVisible} title={dialogStrings.title} onClose={onClose} onDismiss={handleDismiss}>
+    <Dialog isVisible={isVisible} title={messages.title} onClose={onClose} onDismiss={handleDismiss}>
       <BoxNumberForm onSelect={selectBox} />
       <Button variant="plain" isCompact label={strings.common.cancel} onPress={onClose} />
     </Dialog>
@@ -42,8 +42,8 @@ function BoxNumberForm({ onSelect }) {
     const number = parseQuery(text).boxNumber;
     const boxes = [...activeBoxes, ...trashedBoxes].filter((box) => box.number === number);
 
-    if (number === null) setForm({ text, error: dialogStrings.invalid });
-    else if (boxes.length === 0) setForm({ text, error: dialogStrings.formatNotFound(number) });
+    if (number === null) setForm({ text, error: messages.invalid });
+    else if (boxes.length === 0) setForm({ text, error: messages.formatNotFound(number) });
     else if (boxes.length === 1) onSelect(boxes[0]);
     else {
       Keyboard.dismiss();
@@ -54,8 +54,8 @@ function BoxNumberForm({ onSelect }) {
   return (
     <>
       <TextField
-        label={dialogStrings.field}
-        placeholder={dialogStrings.placeholder}
+        label={messages.field}
+        placeholder={messages.placeholder}
         value={text}
         error={error}
         autoFocus
@@ -68,7 +68,7 @@ function BoxNumberForm({ onSelect }) {
       {matches ? (
         <BoxChoices boxes={matches} onSelect={onSelect} />
       ) : (
-        <Button label={dialogStrings.submit} onPress={submitNumber} />
+        <Button label={messages.submit} onPress={submitNumber} />
       )}
     </>
   );
@@ -76,11 +76,11 @@ function BoxNumberForm({ onSelect }) {
 
 function describeOwner({ role, status, ownerEmail }) {
   if (role !== 'owner') return strings.boxDetail.formatSharedBy(ownerEmail);
-  return status === 'trashed' ? dialogStrings.ownTrashedBox : dialogStrings.ownBox;
+  return status === 'trashed' ? messages.ownTrashedBox : messages.ownBox;
 }
 
 function BoxChoices({ boxes, onSelect }) {
-  const question = dialogStrings.formatChoice(boxes.length);
+  const question = messages.formatChoice(boxes.length);
   useAnnouncement(question);
 
   return (

@@ -7,5 +7,5 @@ import { strings } from '../../locales';
 
 export default function SettingsButton({ variant }) {
   const [handlePress] = useAsyncAction(() => openSettings());
-  return <Button variant={variant} label={strings.labelScan.permission.openSettings} onPress={handlePress} />;
+  return <Button variant={variant} label={strings.common.openSettings} onPress={handlePress} />;
 }

@@ -7,25 +7,25 @@ import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 
 export default function FirstSlotStepper({ slotIndex, slotCount, onChange }) {
-  const text = strings.labels.options;
+  const messages = strings.labels.options;
   const buttonStyle = { backgroundColor: usePalette().fieldFill };
 
   return (
     <ListRow
-      title={text.formatFirstSlot(slotIndex + 1)}
-      subtitle={text.firstSlotHint}
+      title={messages.formatFirstSlot(slotIndex + 1)}
+      subtitle={messages.firstSlotHint}
       trailing={
         <View style={styles.buttons}>
           <IconButton
             icon="remove"
-            label={text.earlierSlot}
+            label={messages.earlierSlot}
             isDisabled={slotIndex === 0}
             onPress={() => onChange(slotIndex - 1)}
             style={buttonStyle}
           />
           <IconButton
             icon="add"
-            label={text.laterSlot}
+            label={messages.laterSlot}
             isDisabled={slotIndex === slotCount - 1}
             onPress={() => onChange(slotIndex + 1)}
             style={buttonStyle}

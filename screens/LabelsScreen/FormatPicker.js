@@ -11,12 +11,12 @@ import { strings } from '../../locales';
 const ICONS_BY_KIND = { sheet: 'grid-outline', thermal: 'receipt-outline' };
 
 export default function FormatPicker({ format, onChange }) {
-  const text = strings.labels.options;
+  const messages = strings.labels.options;
   const [isMenuVisible, setIsMenuVisible] = useState(false);
 
   const options = LABEL_FORMATS.filter(({ kind }) => kind === format.kind).map((option) => ({
     label: option.name,
-    description: text.formatDescription(option),
+    description: messages.formatDescription(option),
     isSelected: option === format,
     onPress: () => onChange(option.id),
   }));
@@ -27,13 +27,13 @@ export default function FormatPicker({ format, onChange }) {
 
   return (
     <>
-      <View role="radiogroup" aria-label={text.kindGroup} style={styles.kinds}>
+      <View role="radiogroup" aria-label={messages.kindGroup} style={styles.kinds}>
         {Object.entries(ICONS_BY_KIND).map(([kind, icon]) => (
           <Chip
             key={kind}
             role="radio"
             icon={icon}
-            label={text.kinds[kind]}
+            label={messages.kinds[kind]}
             isSelected={kind === format.kind}
             onPress={() => selectKind(kind)}
             style={styles.kind}
@@ -41,14 +41,14 @@ export default function FormatPicker({ format, onChange }) {
         ))}
       </View>
       <ListRow
-        accessibilityHint={text.formatTitles[format.kind]}
+        accessibilityHint={messages.formatTitles[format.kind]}
         title={format.name}
-        subtitle={text.formatDescription(format)}
+        subtitle={messages.formatDescription(format)}
         onPress={() => setIsMenuVisible(true)}
       />
       <ActionSheet
         isVisible={isMenuVisible}
-        title={text.formatTitles[format.kind]}
+        title={messages.formatTitles[format.kind]}
         options={options}
         onClose={() => setIsMenuVisible(false)}
       />

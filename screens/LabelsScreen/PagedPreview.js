@@ -12,7 +12,7 @@ import SheetPreview from './SheetPreview';
 const MAX_PREVIEW_WIDTH = 480;
 
 export default function PagedPreview({ kind, template, pages, onFirstSlotChange }) {
-  const text = strings.labels.preview;
+  const messages = strings.labels.preview;
   const width = Math.min(useWindowDimensions().width - 2 * GUTTER, MAX_PREVIEW_WIDTH);
   const [requestedPageIndex, setPageIndex] = useState(0);
   const pageIndex = Math.min(requestedPageIndex, pages.length - 1);
@@ -25,17 +25,17 @@ export default function PagedPreview({ kind, template, pages, onFirstSlotChange 
           <IconButton
             icon="chevron-back"
             color="accentText"
-            label={text.previousPage}
+            label={messages.previousPage}
             isDisabled={pageIndex === 0}
             onPress={() => setPageIndex(pageIndex - 1)}
           />
           <AppText variant="secondaryStrong" style={styles.position}>
-            {text.formatPosition(pageIndex + 1, pages.length)}
+            {messages.formatPosition(pageIndex + 1, pages.length)}
           </AppText>
           <IconButton
             icon="chevron-forward"
             color="accentText"
-            label={text.nextPage}
+            label={messages.nextPage}
             isDisabled={pageIndex === pages.length - 1}
             onPress={() => setPageIndex(pageIndex + 1)}
           />

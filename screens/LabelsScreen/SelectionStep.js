@@ -12,7 +12,7 @@ import BoxSelectionRow from './BoxSelectionRow';
 
 /** `selection` comes from `useBoxSelection`. */
 export default function SelectionStep({ selection, onContinue }) {
-  const text = strings.labels.selection;
+  const messages = strings.labels.selection;
   const termsById = useSelector(selectTermsById);
   const { boxes, selectedIds, selectedBoxes, toggleBox, selectAll, deselectAll } = selection;
   const selectedCount = selectedBoxes.length;
@@ -22,12 +22,12 @@ export default function SelectionStep({ selection, onContinue }) {
     <>
       <View style={styles.toolbar}>
         <AppText variant="secondary" color="mutedText" style={styles.count}>
-          {selectedCount === 0 ? text.prompt : text.formatCount(selectedCount, boxes.length)}
+          {selectedCount === 0 ? messages.prompt : messages.formatCount(selectedCount, boxes.length)}
         </AppText>
         <Button
           variant="plain"
           isCompact
-          label={areAllSelected ? text.deselectAll : text.selectAll}
+          label={areAllSelected ? messages.deselectAll : messages.selectAll}
           onPress={areAllSelected ? deselectAll : selectAll}
         />
       </View>
@@ -45,7 +45,7 @@ export default function SelectionStep({ selection, onContinue }) {
       />
       <StickyFooter>
         <Button
-          label={text.formatContinue(selectedCount)}
+          label={messages.formatContinue(selectedCount)}
           isDisabled={selectedCount === 0}
           onPress={onContinue}
         />

@@ -18,7 +18,7 @@ export default function TermSection({ kind, boxCounts }) {
   const dispatch = useDispatch();
   const terms = useSelector((state) => selectTerms(state, kind));
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const kindStrings = strings.organize.kinds[kind];
+  const messages = strings.organize.kinds[kind];
 
   async function addTerm(fields) {
     const termId = await dispatch(createTerm(kind, fields));
@@ -28,7 +28,7 @@ export default function TermSection({ kind, boxCounts }) {
 
   return (
     <View>
-      <Card title={kindStrings.sectionTitle}>
+      <Card title={messages.sectionTitle}>
         {terms.map((term, index) => (
           <Fragment key={term.id}>
             {index > 0 && <Divider />}
@@ -37,14 +37,14 @@ export default function TermSection({ kind, boxCounts }) {
         ))}
         {terms.length === 0 && (
           <AppText variant="secondary" color="mutedText">
-            {kindStrings.empty}
+            {messages.empty}
           </AppText>
         )}
         <Button
           variant="tinted"
           isCompact
           icon="add"
-          label={kindStrings.create}
+          label={messages.create}
           onPress={() => setIsDialogVisible(true)}
         />
       </Card>

@@ -39,7 +39,7 @@ export default function PhotoPager({ photos, index, onIndexChange }) {
         renderItem={({ item: photo, index: pageIndex }) => (
           <PhotoPage
             photoId={photo.id}
-            label={strings.boxDetail.formatPhotoPosition(pageIndex + 1, photos.length)}
+            label={strings.common.formatPhotoPosition(pageIndex + 1, photos.length)}
             size={{ width, height }}
           />
         )}

@@ -37,7 +37,7 @@ export default function PhotoViewerScreen() {
 
   return (
     <ScreenContainer>
-      <ScreenHeader title={strings.boxDetail.formatPhotoPosition(index + 1, photos.length)} />
+      <ScreenHeader title={strings.common.formatPhotoPosition(index + 1, photos.length)} />
       <PhotoPager photos={photos} index={index} onIndexChange={setRequestedIndex} />
       {hasPermission(box.role, 'edit') ? (
         <StickyFooter>

@@ -67,7 +67,7 @@ export default function RejectedChangesScreen() {
             icon={hasPendingChanges ? 'cloud-upload-outline' : 'cloud-done-outline'}
             {...(hasPendingChanges ? messages.pending : messages.empty)}
           >
-            <Button label={messages.goBack} onPress={navigateBack} />
+            <Button label={strings.common.goBack} onPress={navigateBack} />
           </EmptyState>
         }
         contentContainerStyle={[styles.list, { paddingBottom: GUTTER + insets.bottom }]}

@@ -28,7 +28,7 @@ export default function SharingControls({ box }) {
         <Notice
           tone="warning"
           icon="cloud-offline"
-          title={strings.errors.byCode.network_error}
+          title={strings.common.needsConnection}
           message={strings.share.offlineMessage}
         />
       )}

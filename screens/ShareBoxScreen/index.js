@@ -34,7 +34,7 @@ export default function ShareBoxScreen() {
           <SharingControls box={box} />
         ) : (
           <EmptyState {...describeRestriction(box)}>
-            <Button label={strings.share.goBack} onPress={navigateBack} />
+            <Button label={strings.common.goBack} onPress={navigateBack} />
           </EmptyState>
         )}
       </ScreenScrollView>

@@ -31,7 +31,7 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
   const palette = usePalette();
   const windowSize = useWindowDimensions();
   const { photos, shownPhoto, rows, highlight } = editor;
-  const { formatPhotoPosition, nextPhotoHint, shrinkPhoto, enlargePhoto } = strings.suggestions;
+  const { nextPhotoHint, shrinkPhoto, enlargePhoto } = strings.suggestions;
   const photoIndex = photos.indexOf(shownPhoto);
   const maxWidth = windowSize.width - 2 * GUTTER;
   const maxHeight = Math.max(
@@ -75,7 +75,7 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
         </AppText>
         {photos.length > 1 && (
           <CompactChip
-            label={formatPhotoPosition(photoIndex + 1, photos.length)}
+            label={strings.common.formatPhotoPosition(photoIndex + 1, photos.length)}
             accessibilityHint={nextPhotoHint}
             onPress={() => editor.showPhoto(photos[(photoIndex + 1) % photos.length].id)}
           />

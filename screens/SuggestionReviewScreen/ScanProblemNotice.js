@@ -13,7 +13,7 @@ export default function ScanProblemNotice({ photo, editor }) {
   useAnnouncement(problem?.title);
   if (!problem) return null;
 
-  const position = strings.suggestions.formatPhotoPosition(photos.indexOf(photo) + 1, photos.length);
+  const position = strings.common.formatPhotoPosition(photos.indexOf(photo) + 1, photos.length);
   const message = photos.length > 1 ? `${position}. ${problem.message}` : problem.message;
 
   function retryScan() {

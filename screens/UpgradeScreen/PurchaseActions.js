@@ -11,12 +11,12 @@ import { strings } from '../../locales';
 import PaywallButton from './PaywallButton';
 
 export default function PurchaseActions() {
-  const text = strings.pro.purchase;
+  const messages = strings.pro.purchase;
   const { billingStatus, isBusy, errorMessage, startPurchase, startRestore } = useProPurchase();
   useAnnouncement(errorMessage);
 
   if (!billingStatus) return <PaywallButton label={strings.common.loading} isBusy />;
-  if (!billingStatus.isAvailable) return <AppText style={styles.unavailable}>{text.unavailable}</AppText>;
+  if (!billingStatus.isAvailable) return <AppText style={styles.unavailable}>{messages.unavailable}</AppText>;
 
   return (
     <>
@@ -25,10 +25,14 @@ export default function PurchaseActions() {
           {errorMessage}
         </AppText>
       )}
-      <PaywallButton label={text.formatBuy(billingStatus.price)} isBusy={isBusy} onPress={startPurchase} />
+      <PaywallButton
+        label={messages.formatBuy(billingStatus.price)}
+        isBusy={isBusy}
+        onPress={startPurchase}
+      />
       <Touchable isDisabled={isBusy} onPress={startRestore} style={styles.restoreButton}>
         <AppText variant="secondaryStrong" style={styles.restoreLabel}>
-          {text.restore}
+          {messages.restore}
         </AppText>
       </Touchable>
     </>

@@ -19,11 +19,11 @@ import PaywallButton from './PaywallButton';
 import PurchaseActions from './PurchaseActions';
 
 export default function UpgradeScreen() {
-  const text = strings.pro.purchase;
+  const messages = strings.pro.purchase;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isPro = useSelector((state) => selectUser(state)?.isPro);
-  useAnnouncement(isPro ? text.active : undefined);
+  useAnnouncement(isPro ? messages.active : undefined);
 
   return (
     <LinearGradient
@@ -52,12 +52,12 @@ export default function UpgradeScreen() {
           <AppText role="heading" variant="hero" style={styles.title}>
             {strings.pro.title}
           </AppText>
-          <AppText style={styles.tagline}>{isPro ? text.active : text.tagline}</AppText>
+          <AppText style={styles.tagline}>{isPro ? messages.active : messages.tagline}</AppText>
         </View>
         <BenefitList isPro={isPro} />
         {!isPro && (
           <AppText variant="caption" style={styles.footnote}>
-            {text.freeFeatures}
+            {messages.freeFeatures}
           </AppText>
         )}
       </ScrollView>

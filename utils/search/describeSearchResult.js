@@ -21,7 +21,7 @@ function describeItem({ item, box }, tokens, termsById) {
     href: `/box/${box.id}`,
     boxNumber: box.number,
     title: item.name,
-    trailingText: item.quantity > 1 ? strings.search.formatQuantity(item.quantity) : undefined,
+    trailingText: item.quantity > 1 ? strings.common.formatQuantity(item.quantity) : undefined,
     subtitle: joinDetails(termsById[box.locationId]?.name, box.name),
     excerpt: getMatchExcerpt(tokens, item.name, [item.note]),
   };

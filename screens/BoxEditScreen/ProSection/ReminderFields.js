@@ -7,28 +7,28 @@ import { getTodayIsoDate } from '../../../utils/calendarDates';
 import DateField from '../DateField';
 
 export default function ReminderFields({ reminder: { dueDate, note }, error, onChange }) {
-  const text = strings.pro.reminder;
+  const messages = strings.pro.reminder;
   const today = getTodayIsoDate();
 
   return (
     <>
       <DateField
-        label={text.date}
+        label={messages.date}
         value={dueDate}
         minimum={today}
         error={error}
         onChange={(changedDate) => onChange({ dueDate: changedDate, note })}
       />
       <TextField
-        label={text.note}
-        placeholder={text.notePlaceholder}
+        label={messages.note}
+        placeholder={messages.notePlaceholder}
         multiline
         maxLength={MAX_REMINDER_NOTE_LENGTH}
         value={note ?? ''}
         onChangeText={(changedNote) => onChange({ dueDate, note: changedNote })}
       />
       <AppText variant="caption" color="mutedText">
-        {dueDate === today ? text.scheduleToday : text.schedule}
+        {dueDate === today ? messages.scheduleToday : messages.schedule}
       </AppText>
     </>
   );

@@ -15,7 +15,7 @@ import ScheduleButton from './ScheduleButton';
 const FINAL_STATES = ['sent', 'failed'];
 
 export default function ReminderSection({ boxId, role, hasPro, reminder, error, onChange }) {
-  const text = strings.pro.reminder;
+  const messages = strings.pro.reminder;
   const { title, description } = PRO_BENEFITS.reminder;
 
   function scheduleForTomorrow() {
@@ -25,7 +25,7 @@ export default function ReminderSection({ boxId, role, hasPro, reminder, error, 
   if (!hasPermission(role, 'remind')) {
     return (
       <>
-        <FeatureHeader title={title} description={text.ownerOnly} hasPro={hasPro} />
+        <FeatureHeader title={title} description={messages.ownerOnly} hasPro={hasPro} />
         {reminder && <ReminderSummary boxId={boxId} reminder={reminder} />}
       </>
     );
@@ -35,7 +35,7 @@ export default function ReminderSection({ boxId, role, hasPro, reminder, error, 
     return (
       <>
         <FeatureHeader title={title} description={description} hasPro={hasPro} />
-        {hasPro && <ScheduleButton label={text.add} onSchedule={scheduleForTomorrow} />}
+        {hasPro && <ScheduleButton label={messages.add} onSchedule={scheduleForTomorrow} />}
       </>
     );
   }
@@ -50,10 +50,10 @@ export default function ReminderSection({ boxId, role, hasPro, reminder, error, 
         <>
           <ReminderSummary boxId={boxId} reminder={reminder} />
           <FieldError message={error} />
-          {hasPro && <ScheduleButton label={text.reschedule} onSchedule={scheduleForTomorrow} />}
+          {hasPro && <ScheduleButton label={messages.reschedule} onSchedule={scheduleForTomorrow} />}
         </>
       )}
-      <Button variant="plainDanger" isCompact label={text.clear} onPress={() => onChange(null)} />
+      <Button variant="plainDanger" isCompact label={messages.clear} onPress={() => onChange(null)} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-// Takes a replacement for a mistyped, unverified email address.
+// A form that replaces a mistyped, unverified email address.
 import { StyleSheet, View } from 'react-native';
 
 import { useRequestForm } from '../hooks/useRequestForm';

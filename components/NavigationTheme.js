@@ -1,4 +1,4 @@
-// Gives the navigators the page color, which shows behind the screens during a transition.
+// Sets the navigators' background to the page color. It is visible behind the screens during a transition.
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { useColorScheme } from 'react-native';
 

@@ -1,4 +1,4 @@
-// Takes the presses on its parent's whole area. Screen readers and the keyboard focus skip it.
+// Receives the presses on its parent's whole area. Screen readers and the keyboard focus skip it.
 import { Pressable, StyleSheet } from 'react-native';
 
 export default function PressOverlay(pressableProps) {

@@ -15,7 +15,7 @@ export default function QuantityInput({ value, onFocus, onBlur, ...inputProps })
   const inputRef = useRef(null);
   const { isFocused, focusHandlers } = useInputFocus(onFocus, onBlur);
 
-  // The overlay takes the touches of the unfocused input. Android does not scroll from a touch on a centered
+  // The overlay receives the touches on the unfocused input. Android does not scroll from a touch on a centered
   // input, and iOS applies `selectTextOnFocus` only in `focus()`.
   return (
     <View style={styles.container}>

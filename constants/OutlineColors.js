@@ -11,6 +11,6 @@ export const OUTLINE_COLORS = [
 ];
 
 export const OUTLINE_NUMERAL_COLOR = '#000000';
-export const OUTLINE_HALO = '0 0 0 1px rgba(0, 0, 0, 0.35)';
+export const OUTLINE_SHADOW = '0 0 0 1px rgba(0, 0, 0, 0.35)';
 export const PHOTO_SCRIM_COLOR = '#00000099';
 export const CROP_SCRIM_COLOR = '#00000073';

@@ -32,14 +32,14 @@ export function useAttachmentPicker(attachmentCount, onAdd) {
   async function importDocument() {
     clearError();
     assertCapacity(attachmentCount);
-    const document = await pickDocument();
-    if (!document) return;
-    if (document.sizeBytes !== null) assertFileSize(document.sizeBytes);
+    const pickedFile = await pickDocument();
+    if (!pickedFile) return;
+    if (pickedFile.sizeBytes !== null) assertFileSize(pickedFile.sizeBytes);
 
     const id = createId();
-    const { sizeBytes } = await dispatch(importFile({ id, sourceUri: document.uri }));
+    const { sizeBytes } = await dispatch(importFile({ id, sourceUri: pickedFile.uri }));
     assertFileSize(sizeBytes);
-    await onAdd({ id, fileName: document.fileName, mimeType: document.mimeType, sizeBytes });
+    await onAdd({ id, fileName: pickedFile.fileName, mimeType: pickedFile.mimeType, sizeBytes });
   }
 
   const [pickAttachment, isPicking] = useAsyncAction(importDocument, (error) =>

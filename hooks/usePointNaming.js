@@ -18,29 +18,29 @@ export function usePointNaming(editor) {
   const [currentPoint] = pendingPoints;
   const { notNamed, formatAlreadyListed, typeName, formatCounted, changeName } = strings.suggestions.point;
 
-  function addTypedRowAt(point) {
-    editor.addTypedRow([{ ...createRegionAround(point), photoId: point.photoId }]);
+  function addManualRowAt(point) {
+    editor.addManualRow([{ ...createRegionAround(point), photoId: point.photoId }]);
   }
 
-  function offerTyping(point, title) {
+  function showManualEntryToast(point, title) {
     showToast({
       title,
       tone: 'neutral',
-      action: { label: typeName, onPress: () => addTypedRowAt(point) },
+      action: { label: typeName, onPress: () => addManualRowAt(point) },
     });
   }
 
   // A misnamed object would raise the quantity of another row, where renaming cannot correct it.
-  function offerSeparateRow(point, previousRow) {
-    function separateRow() {
+  function showMergedToast(point, previousRow) {
+    function undoMerge() {
       const { id, quantity, isLikely, isSelected, regions, countsByPhotoId } = previousRow;
       editor.changeRow(id, { quantity, isLikely, isSelected, regions, countsByPhotoId });
-      addTypedRowAt(point);
+      addManualRowAt(point);
     }
 
     showToast({
       title: formatCounted(previousRow.name),
-      action: { label: changeName, onPress: separateRow },
+      action: { label: changeName, onPress: undoMerge },
     });
   }
 
@@ -48,21 +48,22 @@ export function usePointNaming(editor) {
     const listedRow = findRowForSameObject(editor.rows, point.photoId, suggestion);
     if (listedRow) {
       editor.highlightRow(listedRow);
-      offerTyping(point, formatAlreadyListed(listedRow.name));
+      showManualEntryToast(point, formatAlreadyListed(listedRow.name));
       return;
     }
 
     const sameNameRow = findRowByName(editor.rows, suggestion.name);
     editor.changeReview((review) => mergePointResult(review, point.photoId, suggestion));
     editor.highlightRow({ id: sameNameRow?.id ?? suggestion.id });
-    if (sameNameRow) offerSeparateRow(point, sameNameRow);
+    if (sameNameRow) showMergedToast(point, sameNameRow);
   }
 
-  const finishPoint = useEffectEvent((point, { suggestion, error }) => {
+  const handlePointResult = useEffectEvent((point, { suggestion, error }) => {
     setPendingPoints((points) => points.slice(1));
-    if (error) offerTyping(point, describeScanProblem({ status: 'failed', errorCode: error.code }).title);
+    if (error)
+      showManualEntryToast(point, describeScanProblem({ status: 'failed', errorCode: error.code }).title);
     else if (suggestion) addSuggestion(point, suggestion);
-    else offerTyping(point, notNamed);
+    else showManualEntryToast(point, notNamed);
   });
 
   useEffect(() => {
@@ -70,8 +71,8 @@ export function usePointNaming(editor) {
     const controller = new AbortController();
     const { signal } = controller;
     dispatch(fetchSuggestions({ photoId: currentPoint.photoId, point: currentPoint, signal })).then(
-      ([suggestion]) => !signal.aborted && finishPoint(currentPoint, { suggestion }),
-      (error) => !signal.aborted && finishPoint(currentPoint, { error }),
+      ([suggestion]) => !signal.aborted && handlePointResult(currentPoint, { suggestion }),
+      (error) => !signal.aborted && handlePointResult(currentPoint, { error }),
     );
     return () => controller.abort();
   }, [dispatch, currentPoint]);

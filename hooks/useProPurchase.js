@@ -8,10 +8,10 @@ import { purchasePro, restorePro } from '../store/purchaseThunks';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { useAsyncAction } from './useAsyncAction';
 
-// An unreachable store may answer later, and its own dialog shows the price.
+// An unreachable store may respond later, and its own dialog shows the price.
 const STATUS_WITHOUT_PRICE = { isAvailable: true, price: null };
 
-/** `billingStatus` is null until the store has answered. */
+/** `billingStatus` is null until `billing.getStatus()` has settled. */
 export function useProPurchase() {
   const dispatch = useDispatch();
   const { billing } = useServices();

@@ -34,7 +34,7 @@ export function useReviewEditor(review, boxItems) {
     setShownPhotoId(photoId);
   }
 
-  function addTypedRow(regions = []) {
+  function addManualRow(regions = []) {
     const row = { id: createId(), regions };
     highlightRow(row);
     changeReview((current) => addRow(current, row));
@@ -49,7 +49,7 @@ export function useReviewEditor(review, boxItems) {
     highlightRow,
     clearHighlight: () => setHighlight(null),
     showPhoto,
-    addTypedRow,
+    addManualRow,
     changeReview,
     changeRow: (rowId, fields) => changeReview((current) => updateRow(current, rowId, fields)),
     changePhoto: (photoId, fields) => changeReview((current) => updatePhoto(current, photoId, fields)),

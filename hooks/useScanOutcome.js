@@ -6,7 +6,7 @@ import { useStore } from 'react-redux';
 
 import { strings } from '../locales';
 import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback';
-import { pickPhotoCodes } from '../services/stillCodes';
+import { pickPhotoCodes } from '../services/stillImageCodes';
 import { restoreBox, selectBoxById } from '../store';
 import { resolveBoxStatus } from '../store/labelThunks';
 import { findBestCode } from '../utils/labelScan/codeGeometry';

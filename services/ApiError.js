@@ -9,7 +9,7 @@ export class ApiError extends Error {
   }
 }
 
-/** True when our server did not answer: no connection, a timeout, or a response from a proxy or captive portal. */
+/** True when our server did not respond: no connection, a timeout, or a response from a proxy or captive portal. */
 export function isConnectionError(error) {
   return error.code === 'network_error' || error.code === 'timeout';
 }

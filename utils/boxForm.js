@@ -1,4 +1,4 @@
-// The state of the box form. It holds only the user's edits, so changes from another device show through it
+// The state of the box form. It holds only the user's edits, so changes from another device stay visible
 // and are never overwritten by a save.
 
 const NO_EDITS = { added: [], updatesById: {}, removedIds: [] };

@@ -14,3 +14,8 @@ export function getTodayIsoDate() {
 export function formatDisplayDate(isoDate) {
   return format(parseISO(isoDate), 'EEE, PP');
 }
+
+/** Returns the date of `timestamp` as text such as "Jan 8, 2027". */
+export function formatTimestamp(timestamp) {
+  return format(timestamp, 'PP');
+}

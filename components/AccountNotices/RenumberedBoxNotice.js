@@ -1,6 +1,6 @@
 // Tells the owner that a box created offline got another number, and offers to reprint its label.
+import NoticeActions from '../NoticeActions';
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -23,18 +23,14 @@ export default function RenumberedBoxNotice({ boxId, previousNumber, otherBoxCou
       title={formatTitle(box.name, box.number)}
       message={otherBoxCount > 0 ? `${message} ${formatOtherCount(otherBoxCount)}` : message}
     >
-      <View style={styles.actions}>
+      <NoticeActions>
         <Button variant="plain" isCompact label={strings.common.dismiss} onPress={dismissNotice} />
         <Button
           isCompact
           label={reprint}
           onPress={() => router.navigate({ pathname: '/labels', params: { boxId } })}
         />
-      </View>
+      </NoticeActions>
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
-});

@@ -1,4 +1,4 @@
-// What needs the user's attention: an unverified address, rejected changes and renumbered boxes.
+// The notices about an unverified address, rejected changes and renumbered boxes.
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -18,7 +18,7 @@ export default function TextButton({ label, style, ...touchableProps }) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margin takes up the card's gap, which the touch target already provides.
+  // The negative margin cancels the card's gap, which the touch target already provides.
   button: { minHeight: MIN_TOUCH_SIZE, marginVertical: -8, justifyContent: 'center' },
   label: { textAlign: 'center' },
 });

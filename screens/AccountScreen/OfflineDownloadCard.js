@@ -1,5 +1,5 @@
 // "Download for offline": the total size, a confirmation, progress, cancel and resume, and the size used.
-import { format } from 'date-fns/format';
+import { formatTimestamp } from '../../utils/calendarDates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -37,7 +37,7 @@ const TILES_BY_PHASE = {
 };
 
 function getSubtitle(phase, { downloadedBytes, totalBytes }, sizes, cachedAt) {
-  if (phase === 'complete') return messages.formatCompletion(format(cachedAt, 'PP'));
+  if (phase === 'complete') return messages.formatCompletion(formatTimestamp(cachedAt));
   if (phase !== 'incomplete' && totalBytes > 0) {
     return messages.formatProgress(formatBytes(downloadedBytes), formatBytes(totalBytes));
   }

@@ -10,7 +10,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { strings } from '../../locales';
 import { selectDrafts, selectPendingChangeCount, selectRejectedChanges, signOut } from '../../store';
 import { runBoundedSync } from '../../store/runBoundedSync';
-import { describeUnsyncedWork } from '../../utils/describeUnsyncedWork';
+import { describeUnsyncedChanges } from '../../utils/describeUnsyncedChanges';
 
 const messages = strings.account.signOut;
 
@@ -20,7 +20,7 @@ export default function SignOutRow() {
   const rejectedCount = useSelector((state) => selectRejectedChanges(state).length);
   const draftCount = useSelector((state) => Object.keys(selectDrafts(state)).length);
   const [isPromptVisible, setIsPromptVisible] = useState(false);
-  const lossWarning = describeUnsyncedWork({ pendingCount, rejectedCount, draftCount });
+  const lossWarning = describeUnsyncedChanges({ pendingCount, rejectedCount, draftCount });
 
   const [prepareSignOut, isSyncing] = useAsyncAction(async () => {
     if (pendingCount > 0) await dispatch(runBoundedSync());

@@ -1,4 +1,4 @@
-// The body of Box detail for a box that cannot be shown, in the words that the Scan tab uses.
+// The body of Box detail for a box that cannot be shown, with the Scan tab's messages.
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ScreenScrollView from '../../components/ScreenScrollView';

@@ -24,7 +24,7 @@ export default function UnsavedChangesGuard({ box, boxId }) {
   // The review of a saved box can be resumed from Box detail, but that of a new box ends with its form.
   const wouldLoseReview = hasReview && form?.isNew;
 
-  function discardAndLeave(action) {
+  function discardAndNavigate(action) {
     dispatch(wouldLoseReview ? deleteFormAndReview(boxId) : deleteBoxForm(boxId)).catch(showError);
     navigation.dispatch(action);
   }
@@ -32,7 +32,7 @@ export default function UnsavedChangesGuard({ box, boxId }) {
   usePreventRemove(form !== undefined, ({ data }) => {
     Keyboard.dismiss();
     if (wouldLoseReview || hasUnsavedChanges(box, form)) setBlockedAction(data.action);
-    else discardAndLeave(data.action);
+    else discardAndNavigate(data.action);
   });
 
   return (
@@ -42,7 +42,7 @@ export default function UnsavedChangesGuard({ box, boxId }) {
       message={message}
       confirmLabel={strings.common.discard}
       cancelLabel={keepEditing}
-      onConfirm={() => discardAndLeave(blockedAction)}
+      onConfirm={() => discardAndNavigate(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,7 +1,7 @@
 // Offers to resume each unsaved box form and unfinished review. Renders nothing when there is none.
+import NoticeActions from '../../components/NoticeActions';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -49,7 +49,7 @@ function BoxDraftNotice({ boxId, style }) {
     if (hasReview) openReview({ boxId, destination: form ? 'form' : 'box' });
   }
 
-  // A trashed box's draft waits for Restore. The draft of any other uneditable box can only be discarded.
+  // A trashed box's draft is hidden until Restore. That of any other uneditable box can only be discarded.
   const restriction = getEditRestriction(box);
   if (restriction === 'trashed') return null;
   return (
@@ -59,7 +59,7 @@ function BoxDraftNotice({ boxId, style }) {
       message={restriction ? strings.boxEdit.notEditable[restriction].title : (form?.fields.name ?? box.name)}
       style={style}
     >
-      <View style={styles.actions}>
+      <NoticeActions>
         <Button
           variant="plain"
           isCompact
@@ -67,7 +67,7 @@ function BoxDraftNotice({ boxId, style }) {
           onPress={() => setIsConfirming(true)}
         />
         {!restriction && <Button isCompact label={resume} onPress={resumeDrafts} />}
-      </View>
+      </NoticeActions>
       <ConfirmDialog
         isVisible={isConfirming}
         title={discardTitle}
@@ -79,7 +79,3 @@ function BoxDraftNotice({ boxId, style }) {
     </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8 },
-});

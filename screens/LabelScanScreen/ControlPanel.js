@@ -1,4 +1,4 @@
-// The bottom of the Scan tab, within reach of one thumb: `messages` above a row of controls.
+// The bottom of the Scan tab: `messages` above a row of controls.
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 

@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import { normalizeCameraResult } from '../../services/codeDecoder';
-import { captureCameraResults } from '../../services/stillCodes';
+import { captureCameraResults } from '../../services/stillImageCodes';
 
 const SCANNER_SETTINGS = { barcodeTypes: ['qr'] };
 

@@ -1,4 +1,4 @@
-// Says why a scan opened no box, with Restore or Retry where one helps. Scanning continues behind it.
+// Shows why a scan opened no box, with Restore or Retry where applicable. Scanning continues behind it.
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

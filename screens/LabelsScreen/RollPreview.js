@@ -1,4 +1,4 @@
-// One thermal label, turned the way that it is read.
+// One thermal label, in its reading orientation.
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/Metrics';

@@ -41,7 +41,7 @@ export default function RejectedChangesScreen() {
   const [discardChanges] = useAsyncAction(async () => {
     for (const { id } of prompt.changes) await dispatch(discardRejectedChange(id));
   });
-  const confirmDiscard = (selectedChanges) => setPrompt({ isVisible: true, changes: selectedChanges });
+  const showDiscardPrompt = (selectedChanges) => setPrompt({ isVisible: true, changes: selectedChanges });
 
   return (
     <ScreenContainer>
@@ -52,7 +52,7 @@ export default function RejectedChangesScreen() {
           <RejectedChangeCard
             change={item}
             onRetry={() => retryChanges([item])}
-            onDiscard={() => confirmDiscard([item])}
+            onDiscard={() => showDiscardPrompt([item])}
           />
         )}
         ListHeaderComponent={
@@ -75,7 +75,11 @@ export default function RejectedChangesScreen() {
       {changes.length > 1 && (
         <StickyFooter>
           <ButtonRow>
-            <Button variant="secondary" label={messages.discardAll} onPress={() => confirmDiscard(changes)} />
+            <Button
+              variant="secondary"
+              label={messages.discardAll}
+              onPress={() => showDiscardPrompt(changes)}
+            />
             <Button label={messages.retryAll} onPress={() => retryChanges(changes)} />
           </ButtonRow>
         </StickyFooter>

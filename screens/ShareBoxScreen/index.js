@@ -1,15 +1,13 @@
-// Share box: the owner manages the members, and anyone else learns why they cannot.
+// Share box: the owner manages the members, and any other user gets an explanation.
+import UnavailableScreen from '../UnavailableScreen';
 import { useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
 
-import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import ScreenContainer from '../../components/ScreenContainer';
 import ScreenHeader from '../../components/ScreenHeader';
 import ScreenScrollView from '../../components/ScreenScrollView';
 import { hasPermission } from '../../domain/permissions';
 import { strings } from '../../locales';
-import { navigateBack } from '../../services/navigation';
 import { selectBoxById } from '../../store';
 import SharingControls from './SharingControls';
 
@@ -26,17 +24,15 @@ export default function ShareBoxScreen() {
   const { id } = useLocalSearchParams();
   const box = useSelector((state) => selectBoxById(state, id));
 
+  if (!hasPermission(box?.role, 'share')) {
+    return <UnavailableScreen screenTitle={strings.share.title} {...describeRestriction(box)} />;
+  }
+
   return (
     <ScreenContainer>
       <ScreenHeader title={strings.share.title} />
       <ScreenScrollView>
-        {hasPermission(box?.role, 'share') ? (
-          <SharingControls box={box} />
-        ) : (
-          <EmptyState {...describeRestriction(box)}>
-            <Button label={strings.common.goBack} onPress={navigateBack} />
-          </EmptyState>
-        )}
+        <SharingControls box={box} />
       </ScreenScrollView>
     </ScreenContainer>
   );

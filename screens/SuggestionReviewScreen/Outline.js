@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/Metrics';
-import { OUTLINE_HALO } from '../../constants/OutlineColors';
+import { OUTLINE_SHADOW } from '../../constants/OutlineColors';
 import NumberDisc from './NumberDisc';
 
 const HIGHLIGHT_FILL_ALPHA = '40';
@@ -36,7 +36,7 @@ export default function Outline({ row, frame, isHighlighted, isDimmed }) {
 
 const styles = StyleSheet.create({
   outline: { position: 'absolute', borderWidth: 2, borderRadius: RADIUS.badge },
-  selected: { boxShadow: OUTLINE_HALO },
+  selected: { boxShadow: OUTLINE_SHADOW },
   unselected: { borderStyle: 'dashed', opacity: 0.85 },
   dimmed: { opacity: 0.45 },
   highlighted: { zIndex: 1, borderWidth: 3, borderStyle: 'solid', opacity: 1 },

@@ -57,7 +57,7 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
 
   return (
     <View style={styles.panel}>
-      <View style={[styles.stage, { backgroundColor: palette.fieldFill }]}>
+      <View style={[styles.photoArea, { backgroundColor: palette.fieldFill }]}>
         <OutlinedPhoto
           photoId={shownPhoto.id}
           size={size}
@@ -96,7 +96,7 @@ export default function PhotoPanel({ editor, pendingPoints, isEnlarged, onNamePo
 
 const styles = StyleSheet.create({
   panel: { paddingTop: CARD_GAP },
-  stage: { minHeight: 150, borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
+  photoArea: { minHeight: 150, borderRadius: RADIUS.control, alignItems: 'center', justifyContent: 'center' },
   toolbar: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },
   hint: { flex: 1 },
 });

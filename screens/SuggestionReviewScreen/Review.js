@@ -1,5 +1,5 @@
 // The body of the review: photo, rows and the confirm button. The photo stays in view while the rows scroll,
-// unless the window is short or the keyboard needs the room.
+// unless the window is short or the keyboard is visible.
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 

@@ -1,4 +1,4 @@
-// Says why a photo has no suggestions, and offers Retry where that can help.
+// Shows why a photo has no suggestions, with Retry if the error is retryable.
 import Button from '../../components/Button';
 import ButtonRow from '../../components/ButtonRow';
 import Notice from '../../components/Notice';
@@ -31,7 +31,7 @@ export default function ScanProblemNotice({ photo, editor }) {
               variant="secondary"
               isCompact
               label={strings.suggestions.addManually}
-              onPress={() => editor.addTypedRow()}
+              onPress={() => editor.addManualRow()}
             />
           </ButtonRow>
         )}

@@ -1,4 +1,4 @@
-// The shapes of the rows that the first scan is about to fill in.
+// Placeholder rows, shown during the first scan.
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '../../constants/Metrics';

@@ -1,4 +1,4 @@
-// Everything below the photo: scan problems, likely and unsure rows, and the ways to add more.
+// Everything below the photo: scan problems, likely and uncertain rows, and the ways to add more.
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -13,17 +13,23 @@ import SuggestionRow from './SuggestionRow';
 
 export default function SuggestionList({ editor, destination, errorsByRowId }) {
   const { boxId, photos, rows } = editor;
-  const { formatFoundHeading, unsureHeading, onlyUnsureHeading, typeItem, addPhoto, addPhotoFromLibrary } =
-    strings.suggestions;
+  const {
+    formatFoundHeading,
+    uncertainHeading,
+    onlyUncertainHeading,
+    typeItem,
+    addPhoto,
+    addPhotoFromLibrary,
+  } = strings.suggestions;
   const likelyRows = rows.filter((row) => row.isLikely);
-  const unsureRows = rows.filter((row) => !row.isLikely);
+  const uncertainRows = rows.filter((row) => !row.isLikely);
   const foundCount = likelyRows.filter((row) => row.source === 'ai').length;
   const foundHeading = foundCount > 0 ? formatFoundHeading(foundCount) : null;
   useAnnouncement(foundHeading);
 
   // A further photo is added at the end of the list, so its first row is scrolled into view.
   const addedPhotoId = photos.length > 1 ? photos.at(-1).id : null;
-  const firstAddedRow = rows.find((row) => addedPhotoId in row.countsByPhotoId);
+  const firstAddedRow = rows.find((row) => row.countsByPhotoId[addedPhotoId] > 0);
 
   function renderRow(row) {
     return (
@@ -44,7 +50,7 @@ export default function SuggestionList({ editor, destination, errorsByRowId }) {
         </AppText>
       )}
       {likelyRows.map(renderRow)}
-      {unsureRows.length > 0 && (
+      {uncertainRows.length > 0 && (
         <AppText
           role="heading"
           aria-level={2}
@@ -52,15 +58,15 @@ export default function SuggestionList({ editor, destination, errorsByRowId }) {
           color="mutedText"
           style={styles.groupStart}
         >
-          {likelyRows.length > 0 ? unsureHeading : onlyUnsureHeading}
+          {likelyRows.length > 0 ? uncertainHeading : onlyUncertainHeading}
         </AppText>
       )}
-      {unsureRows.map(renderRow)}
+      {uncertainRows.map(renderRow)}
       <Button
         variant="secondary"
         icon="add"
         label={typeItem}
-        onPress={() => editor.addTypedRow()}
+        onPress={() => editor.addManualRow()}
         style={styles.groupStart}
       />
       <PhotoSourceButtons

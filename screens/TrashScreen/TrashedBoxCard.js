@@ -1,5 +1,5 @@
 // A trashed box with its deletion date and its two actions.
-import { format } from 'date-fns/format';
+import { formatTimestamp } from '../../utils/calendarDates';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -28,7 +28,7 @@ export default function TrashedBoxCard({ box, onDelete }) {
     <Card style={styles.card}>
       <BoxPreview box={box} location={location}>
         <AppText variant="secondary" color="mutedText">
-          {strings.trash.formatDeletionDate(format(box.trashedAt, 'PP'))}
+          {strings.trash.formatDeletionDate(formatTimestamp(box.trashedAt))}
         </AppText>
       </BoxPreview>
       <ButtonRow>

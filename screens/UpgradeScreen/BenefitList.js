@@ -1,4 +1,4 @@
-// The rows that say what Pro unlocks.
+// The list of Pro benefits.
 import { StyleSheet, View } from 'react-native';
 
 import AppText from '../../components/AppText';

@@ -57,7 +57,7 @@ test('nothing is saved before the review is confirmed', async () => {
   expect(selectBoxById(store.getState(), box.id)).toMatchObject({ items: [], photos: [] });
 });
 
-test('unsure rows follow the likely ones and start unselected', async () => {
+test('uncertain rows follow the likely ones and start unselected', async () => {
   await scanBox(backend, [{ ...KETTLE, isLikely: false }, HAMMER]);
 
   const [firstRow, secondRow] = screen.getAllByTestId('row');

@@ -80,7 +80,7 @@ test('a later photo does not select a row that the user deselected', () => {
   assert.equal(mergePhoto(review, 'second', [MUGS]).rows[0].isSelected, false);
 });
 
-test('an unsure row becomes selected when a later photo finds it likely', () => {
+test('an uncertain row becomes selected when a later photo finds it likely', () => {
   const review = createScannedReview([{ ...HAMMER, isLikely: false }]);
 
   assert.equal(mergePhoto(review, 'second', [HAMMER]).rows[0].isSelected, true);
@@ -118,7 +118,7 @@ test('a larger region of the same name around a listed object is that object', (
   assert.equal(findRowForSameObject(rows, 'first', suggestion), rows[0]);
 });
 
-test('an unsure outline around most of the photo does not intercept taps', () => {
+test('an uncertain outline around most of the photo does not intercept taps', () => {
   const regions = [{ x: 0, y: 0, width: 1, height: 0.9 }];
   const { rows } = createScannedReview([createSuggestion('Poster', { isLikely: false, regions })]);
 

@@ -1,7 +1,7 @@
 // Converts a magnification to expo-camera's `zoom`, a value from 0 to 1 whose scale differs by platform.
 export const MIN_MAGNIFICATION = 1;
 export const ONE_TAP_MAGNIFICATION = 2.5;
-export const MAX_MAGNIFICATION = 8;
+const MAX_MAGNIFICATION = 8;
 
 // expo-camera does not report a device's maximum, so these are typical values and a magnification is nominal.
 const IOS_MAX_ZOOM_FACTOR = 100;

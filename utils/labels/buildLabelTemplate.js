@@ -13,8 +13,8 @@ const QUIET_ZONE_RATIO = 4 / 33;
 // Level Q survives more glare and scuffs. Level M has larger modules, which a small symbol needs.
 const MIN_LEVEL_Q_SYMBOL_SIZE = 38 * POINTS_PER_MM;
 
-// The share of the label's longer side that the QR code and its quiet zone may take.
-const MAX_CODE_SHARE = { beside: 0.55, above: 0.62 };
+// The fraction of the label's longer side that the QR code and its quiet zone may take.
+const MAX_CODE_FRACTION = { beside: 0.55, above: 0.62 };
 
 // Labels with a higher ratio of length to width are narrow rolls, which are laid out along the feed.
 const MAX_UPRIGHT_ASPECT_RATIO = 1.55;
@@ -29,7 +29,7 @@ function measureCode(outerSize) {
 }
 
 function placeTextBesideCode({ width, height }, minSideMargin) {
-  const code = measureCode(Math.min(height, width * MAX_CODE_SHARE.beside));
+  const code = measureCode(Math.min(height, width * MAX_CODE_FRACTION.beside));
   const leftMargin = Math.max(minSideMargin, code.quietZone);
   const rightMargin = Math.max(minSideMargin, code.quietZone / 2);
   const textX = leftMargin + code.size + code.quietZone;
@@ -46,7 +46,7 @@ function placeTextBesideCode({ width, height }, minSideMargin) {
 }
 
 function placeTextBelowCode({ width, height }) {
-  const outerSize = Math.min(width, height * MAX_CODE_SHARE.above);
+  const outerSize = Math.min(width, height * MAX_CODE_FRACTION.above);
   const code = measureCode(outerSize);
   const margin = Math.max(MIN_MARGIN, code.quietZone / 2);
   return {

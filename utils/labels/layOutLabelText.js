@@ -7,10 +7,10 @@ const DIGIT_HEIGHT = 0.72;
 const BASELINE_OFFSET = 0.92;
 const NUMBER_GAP = 0.16;
 
-// As shares of the text area's shorter side.
-const MAX_NUMBER_SIZE = 0.5;
-const MAX_NAME_SIZE = 0.22;
-const MIN_NAME_SIZE = 0.1;
+// As fractions of the text area's shorter side.
+const MAX_NUMBER_SIZE_FRACTION = 0.5;
+const MAX_NAME_SIZE_FRACTION = 0.22;
+const MIN_NAME_SIZE_FRACTION = 0.1;
 
 // Smaller text is illegible at 203 dpi, and Android's WebView enlarges it.
 const MIN_FONT_SIZE = 8;
@@ -31,14 +31,16 @@ export function layOutLabelText({ number, name }, textArea) {
   const { width, height } = textArea;
   const shortSide = Math.min(width, height);
   const numberText = strings.common.formatBoxNumber(number);
-  const numberSize = Math.floor(Math.min(shortSide * MAX_NUMBER_SIZE, width / estimateTextWidth(numberText)));
+  const numberSize = Math.floor(
+    Math.min(shortSide * MAX_NUMBER_SIZE_FRACTION, width / estimateTextWidth(numberText)),
+  );
   const numberHeight = numberSize * (DIGIT_HEIGHT + NUMBER_GAP);
 
   const { fontSize, lines } = fitText(name, {
     width,
     height: height - numberHeight,
-    minFontSize: Math.max(MIN_FONT_SIZE, Math.floor(shortSide * MIN_NAME_SIZE)),
-    maxFontSize: shortSide * MAX_NAME_SIZE,
+    minFontSize: Math.max(MIN_FONT_SIZE, Math.floor(shortSide * MIN_NAME_SIZE_FRACTION)),
+    maxFontSize: shortSide * MAX_NAME_SIZE_FRACTION,
   });
 
   const top = textArea.y + (height - numberHeight - lines.length * fontSize * LINE_HEIGHT) / 2;

@@ -3,8 +3,8 @@ import { containsPoint, getArea } from './regions.js';
 
 // As a fraction of the photo. It includes the number on an outline's corner.
 const TOUCH_TOLERANCE = 0.03;
-// A larger unsure outline would intercept the taps on every missed object inside it.
-const MAX_UNSURE_TARGET_AREA = 0.5;
+// A larger uncertain outline would intercept the taps on every missed object inside it.
+const MAX_UNCERTAIN_TARGET_AREA = 0.5;
 
 /** Returns `{ row, region }` for each outline on a photo, largest first. */
 export function listOutlines(rows, photoId) {
@@ -17,6 +17,6 @@ export function listOutlines(rows, photoId) {
 /** Returns the row of the smallest outline that contains `point`, if there is one. */
 export function findRowAtPoint(rows, photoId, point) {
   return listOutlines(rows, photoId)
-    .filter(({ row, region }) => row.isLikely || getArea(region) <= MAX_UNSURE_TARGET_AREA)
+    .filter(({ row, region }) => row.isLikely || getArea(region) <= MAX_UNCERTAIN_TARGET_AREA)
     .findLast(({ region }) => containsPoint(region, point, TOUCH_TOLERANCE))?.row;
 }

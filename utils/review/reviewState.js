@@ -39,7 +39,7 @@ export function addRow(review, fields) {
     source: 'manual',
     isLikely: true,
     isSelected: true,
-    // 'replace' or 'add'. It takes the place of `isSelected` while the box has an item of the same name.
+    // 'replace' or 'add'. It replaces `isSelected` while the box has an item of the same name.
     quantityUpdate: null,
     // The detected name, followed by its alternatives.
     suggestedNames: [],
@@ -78,7 +78,7 @@ function addSuggestedRow(review, photoId, suggestion) {
   });
 }
 
-// Counts within one photo add up. Two photos may show the same objects, so the larger count is used.
+// Counts within one photo are summed. Two photos may show the same objects, so the larger count is used.
 function mergeSuggestion(review, photoId, suggestion) {
   const row = findRowByName(review.rows, suggestion.name);
   if (!row) return addSuggestedRow(review, photoId, suggestion);

@@ -1,4 +1,4 @@
-// Words a search result for its row: `{ href, boxNumber?, title, trailingText?, subtitle, excerpt? }`.
+// Converts a search result to the props of its row: `{ href, boxNumber?, title, trailingText?, subtitle, excerpt? }`.
 import { strings } from '../../locales/index.js';
 import { getBoxTerms } from '../getBoxTerms.js';
 import { joinDetails } from '../joinDetails.js';

@@ -1,10 +1,10 @@
-// Words the warning about what signing out would delete.
+// Formats the warning about the changes and drafts that signing out would delete.
 import { strings } from '../locales/index.js';
 
 const messages = strings.account.signOut;
 
 /** Returns null if all counts are 0. */
-export function describeUnsyncedWork({ pendingCount, rejectedCount, draftCount }) {
+export function describeUnsyncedChanges({ pendingCount, rejectedCount, draftCount }) {
   const parts = [];
   if (pendingCount > 0) parts.push(messages.formatPendingCount(pendingCount));
   if (rejectedCount > 0) parts.push(messages.formatRejectedCount(rejectedCount));

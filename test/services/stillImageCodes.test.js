@@ -1,5 +1,5 @@
 // Reading QR codes from a picked photo.
-import { pickPhotoCodes } from '../../services/stillCodes';
+import { pickPhotoCodes } from '../../services/stillImageCodes';
 import { getLargestBitmapSide } from '../mocks/expo-image-manipulator';
 import { queueImages } from '../mocks/expo-image-picker';
 import { createBlankImage } from '../support/scanSteps';

@@ -1,9 +1,10 @@
 // Messages that the store passes to the notify service.
+import account from './account.js';
+
 export default {
-  boxShared: (ownerEmail, boxName) => `${ownerEmail} shared “${boxName}” with you`,
-  boxesShared: (boxCount) => `${boxCount} boxes were shared with you`,
-  changesRejected: (changeCount) =>
-    changeCount === 1 ? "1 change couldn't sync" : `${changeCount} changes couldn't sync`,
-  reminderFailed: (boxName) => `The reminder email for “${boxName}” couldn't be sent`,
+  formatSharedBox: (ownerEmail, boxName) => `${ownerEmail} shared “${boxName}” with you`,
+  formatSharedBoxCount: (boxCount) => `${boxCount} boxes were shared with you`,
+  formatRejectedCount: account.rejected.formatCount,
+  formatReminderFailure: (boxName) => `The reminder email for “${boxName}” couldn't be sent`,
   offlineDownloadComplete: 'Your boxes are ready to use offline',
 };

@@ -6,15 +6,15 @@ import { selectRejectedChanges } from '../slices/queueSlice.js';
 export function notifyOfPulledBoxes({ services, userId }, previousBoxesById, changedBoxes) {
   const sharedBoxes = changedBoxes.filter((box) => box.role !== 'owner' && !previousBoxesById[box.id]);
   if (sharedBoxes.length === 1) {
-    services.notify(userId, messages.boxShared(sharedBoxes[0].ownerEmail, sharedBoxes[0].name));
+    services.notify(userId, messages.formatSharedBox(sharedBoxes[0].ownerEmail, sharedBoxes[0].name));
   } else if (sharedBoxes.length > 1) {
-    services.notify(userId, messages.boxesShared(sharedBoxes.length));
+    services.notify(userId, messages.formatSharedBoxCount(sharedBoxes.length));
   }
 
   const hasFailedReminder = (box) => box?.role === 'owner' && box.reminder?.state === 'failed';
   for (const box of changedBoxes.filter(hasFailedReminder)) {
     if (!hasFailedReminder(previousBoxesById[box.id])) {
-      services.notify(userId, messages.reminderFailed(box.name));
+      services.notify(userId, messages.formatReminderFailure(box.name));
     }
   }
 }
@@ -27,5 +27,5 @@ export function notifyOfRejectedChanges(session) {
     unreportedRejectionIds.has(id),
   );
   unreportedRejectionIds.clear();
-  if (changes.length > 0) services.notify(userId, messages.changesRejected(changes.length));
+  if (changes.length > 0) services.notify(userId, messages.formatRejectedCount(changes.length));
 }

@@ -1,13 +1,13 @@
 // Authenticated requests, which also track server reachability and end the session on our 401.
 import { ApiError, isConnectionError } from '../services/ApiError.js';
 import { runWithSignals } from './concurrency.js';
-import { connectionUpdated, selectIsServerReachable } from './slices/connectionSlice.js';
+import { connectionUpdated, selectIsOnline } from './slices/connectionSlice.js';
 
-function setServerReachable(session, isServerReachable) {
-  if (selectIsServerReachable(session.getState()) === isServerReachable) return;
-  session.dispatch(connectionUpdated({ isServerReachable }));
+function setOnline(session, isOnline) {
+  if (selectIsOnline(session.getState()) === isOnline) return;
+  session.dispatch(connectionUpdated({ isOnline }));
   // The cycle's retries detect when the server answers again.
-  if (!isServerReachable) session.scheduler.requestRetry();
+  if (!isOnline) session.scheduler.requestRetry();
 }
 
 /** Our server confirms every write with `{ applied: true }`; any other successful response is not from it. */
@@ -20,10 +20,10 @@ export async function sendRequest(session, request) {
     const body = await runWithSignals([session.signal, request.signal], (signal) =>
       session.services.apiClient.request({ ...request, token: session.token, signal }),
     );
-    setServerReachable(session, true);
+    setOnline(session, true);
     return body;
   } catch (error) {
-    if (error.code !== 'canceled') setServerReachable(session, !isConnectionError(error));
+    if (error.code !== 'canceled') setOnline(session, !isConnectionError(error));
     if (error.code === 'unauthenticated') await session.onUnauthenticated();
     throw error;
   }

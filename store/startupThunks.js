@@ -12,14 +12,11 @@ function subscribeToTriggers(dispatch, { appState, network, runtime }) {
   const requestCycle = () => runtime.session?.scheduler.requestCycle();
   unsubscribeFromTriggers(runtime);
   runtime.unsubscribers.push(
-    appState.subscribeToForeground(() => {
-      // iOS reports no network change to a suspended app, so the cycle decides whether the device is online.
-      dispatch(connectionUpdated({ isConnected: true }));
-      requestCycle();
-    }),
+    appState.subscribeToForeground(requestCycle),
     network.subscribe((isConnected) => {
-      dispatch(connectionUpdated({ isConnected }));
-      if (isConnected) requestCycle();
+      // The reported state can be stale or wrong, so any response from the server overrides it.
+      if (!isConnected) dispatch(connectionUpdated({ isOnline: false }));
+      requestCycle();
     }),
   );
 }

@@ -1,9 +1,9 @@
-// Whether the device has a network, whether the server answers, and whether a sync cycle is running.
+// Whether the server is reachable, and whether a sync cycle is running.
 import { createSlice } from '@reduxjs/toolkit';
 
 import { sessionEnded, sessionStarted } from './sessionSlice.js';
 
-const initialState = { isConnected: true, isServerReachable: true, isSyncing: false };
+const initialState = { isOnline: true, isSyncing: false };
 
 export const connectionSlice = createSlice({
   name: 'connection',
@@ -17,13 +17,12 @@ export const connectionSlice = createSlice({
     builder
       // A session's first cycle is already scheduled when it starts.
       .addCase(sessionStarted, (state) => ({ ...state, isSyncing: true }))
-      .addCase(sessionEnded, (state) => ({ ...initialState, isConnected: state.isConnected })),
+      .addCase(sessionEnded, () => initialState),
   selectors: {
-    selectIsServerReachable: (state) => state.isServerReachable,
-    selectIsOnline: (state) => state.isConnected && state.isServerReachable,
+    selectIsOnline: (state) => state.isOnline,
     selectIsSyncing: (state) => state.isSyncing,
   },
 });
 
 export const { connectionUpdated } = connectionSlice.actions;
-export const { selectIsServerReachable, selectIsOnline, selectIsSyncing } = connectionSlice.selectors;
+export const { selectIsOnline, selectIsSyncing } = connectionSlice.selectors;

@@ -56,7 +56,7 @@ export function updateItem(form, { id, ...fields }) {
   });
 }
 
-function applyEdits(savedRecords, { added, updatesById, removedIds }) {
+export function applyEdits(savedRecords, { added, updatesById, removedIds }) {
   const unsavedRecords = added.filter((record) => !savedRecords.some(({ id }) => id === record.id));
   return [...savedRecords, ...unsavedRecords]
     .filter((record) => !removedIds.includes(record.id))

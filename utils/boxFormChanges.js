@@ -2,7 +2,7 @@
 import { boxFieldsSchema } from '../domain/schemas.js';
 import { normalizeLine } from '../domain/text.js';
 import { strings } from '../locales/index.js';
-import { applyBoxForm } from './boxForm.js';
+import { applyBoxForm, applyEdits } from './boxForm.js';
 import { validateForm } from './validateForm.js';
 import { validateItems } from './validateItems.js';
 import { validateReminder } from './validateReminder.js';

@@ -1,8 +1,5 @@
 // Scans real QR frames through Chromium's fake camera and the bundled decoder.
 import assert from 'node:assert/strict';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import { after, before, test } from 'node:test';
 
 import { decodeQrCodes } from '../support/decodeQrCodes.js';
@@ -15,7 +12,6 @@ const requestedOrigins = new Set();
 let backend;
 let browser;
 let page;
-let temporaryDirectory;
 let nearestBox;
 
 before(async () => {
@@ -27,11 +23,9 @@ before(async () => {
     { data: (await account.createBox({ name: 'Beside' })).qrPayload, x: -230 },
     { data: nearestBox.qrPayload, x: 60, y: 120 },
   ]);
-  temporaryDirectory = await mkdtemp(path.join(os.tmpdir(), 'underlid-camera-'));
-  const cameraVideoPath = path.join(temporaryDirectory, 'camera.mjpeg');
-  await writeFile(cameraVideoPath, frame);
 
-  browser = await launchBrowser({ webDirectory: await exportWebApp(), apiUrl: backend.url, cameraVideoPath });
+  browser = await launchBrowser({ webDirectory: await exportWebApp(), apiUrl: backend.url });
+  await browser.setCameraFrame(frame);
   page = await browser.openPage({ colorScheme: 'dark' });
   page.on('request', (request) => requestedOrigins.add(new URL(request.url()).origin));
   await signInOnPage(page, account);
@@ -42,10 +36,9 @@ before(async () => {
 after(async () => {
   await browser?.close();
   await backend.close();
-  await rm(temporaryDirectory, { recursive: true });
 });
 
-test('the label nearest the centre opens', () => {
+test('the label nearest the center opens', () => {
   assert.equal(new URL(page.url()).pathname, `/box/${nearestBox.id}`);
 });
 

@@ -1,8 +1,5 @@
 // A sheet of labels from the Labels screen to a PDF, and back through the camera.
 import assert from 'node:assert/strict';
-import { mkdtemp, rm } from 'node:fs/promises';
-import os from 'node:os';
-import path from 'node:path';
 import { after, before, test } from 'node:test';
 
 import sharp from 'sharp';
@@ -22,7 +19,6 @@ const FIRST_LABEL_REGION = { left: 23, top: 75, width: 600, height: 300 };
 let backend;
 let browser;
 let page;
-let cameraVideoPath;
 let pdfPages;
 const boxes = [];
 
@@ -34,8 +30,7 @@ before(async () => {
   const account = await backend.createAccount();
   for (const name of BOX_NAMES) boxes.push(await account.createBox({ name }));
 
-  cameraVideoPath = path.join(await mkdtemp(path.join(os.tmpdir(), 'underlid-camera-')), 'label.mjpeg');
-  browser = await launchBrowser({ webDirectory: await exportWebApp(), apiUrl: backend.url, cameraVideoPath });
+  browser = await launchBrowser({ webDirectory: await exportWebApp(), apiUrl: backend.url });
   page = await browser.openPage();
   await signInOnPage(page, account);
   for (const name of ['Print labels', 'Select all', 'Preview 5 labels', 'Print']) {
@@ -49,7 +44,6 @@ before(async () => {
 after(async () => {
   await browser?.close();
   await backend.close();
-  await rm(path.dirname(cameraVideoPath), { recursive: true });
 });
 
 test("acceptance check 11: 5 boxes make a one-page PDF of 5 QR labels with each box's number and name", async () => {
@@ -65,11 +59,11 @@ test("acceptance check 11: 5 boxes make a one-page PDF of 5 QR labels with each 
 });
 
 test('acceptance check 11: a label cut from that PDF opens its box through the Scan tab', async () => {
-  await sharp(pdfPages[0].image)
+  const frame = await sharp(pdfPages[0].image)
     .extract(FIRST_LABEL_REGION)
     .extend({ top: 210, bottom: 210, left: 490, right: 190, background: 'tan' })
-    .jpeg()
-    .toFile(cameraVideoPath);
+    .toBuffer();
+  await browser.setCameraFrame(frame);
 
   await page.goto('/');
   await page.getByRole('tab', { name: 'Scan' }).click();

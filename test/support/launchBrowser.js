@@ -1,10 +1,15 @@
 // Serves an exported web app and opens it in Chromium at phone size.
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import express from 'express';
 import { chromium } from 'playwright-core';
+import sharp from 'sharp';
+
+import { renderCodeImage } from './renderCodeImage.js';
 
 // The development bundle calls port 3000 of its own host. Chromium maps both addresses to ephemeral ports.
 export const APP_HOST = 'localhost:8081';
@@ -43,18 +48,19 @@ async function serveDirectory(webDirectory) {
   return server;
 }
 
-/** `cameraVideoPath` is a Y4M or MJPEG file, which Chromium reads each time the page opens the camera. */
-export async function launchBrowser({ webDirectory, apiUrl, cameraVideoPath }) {
+export async function launchBrowser({ webDirectory, apiUrl }) {
+  const cameraDirectory = await mkdtemp(path.join(tmpdir(), 'underlid-camera-'));
+  const cameraVideoPath = path.join(cameraDirectory, 'camera.mjpeg');
+  const setCameraFrame = (image) => sharp(image).jpeg().toFile(cameraVideoPath);
+  await setCameraFrame(await renderCodeImage([]));
+
   const server = await serveDirectory(webDirectory);
   const browser = await launchChromium({
     hostRules: [
       `MAP ${APP_HOST} 127.0.0.1:${server.address().port}`,
       `MAP ${API_HOST} ${new URL(apiUrl).host}`,
     ],
-    args: [
-      '--use-fake-device-for-media-stream',
-      ...(cameraVideoPath ? [`--use-file-for-fake-video-capture=${cameraVideoPath}`] : []),
-    ],
+    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${cameraVideoPath}`],
   });
 
   return {
@@ -66,9 +72,12 @@ export async function launchBrowser({ webDirectory, apiUrl, cameraVideoPath }) {
         permissions: ['camera'],
         ...contextOptions,
       }),
+    /** Sets the image buffer that the fake camera shows from the next time a page opens it. */
+    setCameraFrame,
     close: async () => {
       await browser.close();
       server.close();
+      await rm(cameraDirectory, { recursive: true });
     },
   };
 }

@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
 const UI_DIRECTORIES = ['app', 'screens', 'components', 'hooks', 'contexts'];
@@ -19,8 +19,19 @@ export default defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'import/named': 'error',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: './**', group: 'parent', position: 'after' }],
+          distinctGroup: false,
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'no-console': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',

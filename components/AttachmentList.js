@@ -38,9 +38,9 @@ function AttachmentRow({ id, fileName, mimeType, sizeBytes, uploadState, onRemov
   const details = joinDetails(formatBytes(sizeBytes), uploadStates[uploadState]);
 
   function showOpenError(error) {
-    if (isConnectionError(error))
+    if (isConnectionError(error)) {
       showToast({ title: getErrorMessage(error), message: notOnDevice, tone: 'warning' });
-    else showError(error);
+    } else showError(error);
   }
 
   const [openAttachment, isOpening] = useAsyncAction(async () => {

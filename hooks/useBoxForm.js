@@ -1,5 +1,4 @@
 // The values, errors and save action of the form that edits `box`.
-import { buildBoxSave, validateBoxForm } from '../utils/boxFormChanges';
 import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -9,6 +8,7 @@ import { playSuccessHaptic, playWarningHaptic } from '../services/hapticFeedback
 import { saveBox, selectHasProForBox } from '../store';
 import { deleteBoxForm, selectBoxForm, updateBoxForm } from '../store/boxFormThunks';
 import { applyBoxForm, createBoxForm } from '../utils/boxForm';
+import { buildBoxSave, validateBoxForm } from '../utils/boxFormChanges';
 import { useAsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
 

@@ -60,9 +60,9 @@ export function usePointNaming(editor) {
 
   const handlePointResult = useEffectEvent((point, { suggestion, error }) => {
     setPendingPoints((points) => points.slice(1));
-    if (error)
+    if (error) {
       showManualEntryToast(point, describeScanProblem({ status: 'failed', errorCode: error.code }).title);
-    else if (suggestion) addSuggestion(point, suggestion);
+    } else if (suggestion) addSuggestion(point, suggestion);
     else showManualEntryToast(point, notNamed);
   });
 

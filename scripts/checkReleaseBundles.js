@@ -25,12 +25,14 @@ await runExpoExport(exportArgs, { API_URL: 'https://underlid.example.com' });
 
 for (const platform of PLATFORMS) {
   const sources = readBundleSources(platform);
-  if (!sources.includes('/startApp.js'))
+  if (!sources.includes('/startApp.js')) {
     throw new Error(`the ${platform} source map does not list /startApp.js`);
+  }
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
-  if (forbiddenSources.length > 0)
+  if (forbiddenSources.length > 0) {
     throw new Error(`the ${platform} bundle contains ${forbiddenSources.join(', ')}`);
+  }
 
   console.log(`${platform}: ${sources.length} modules, none from dev/, test/, bench/ or server/`);
 }

@@ -11,8 +11,9 @@ export function getAuthorizationHeaders(token) {
 
 function convertAxiosError(cause) {
   const { status, data } = cause.response ?? {};
-  if (typeof data?.error?.code === 'string')
+  if (typeof data?.error?.code === 'string') {
     return new ApiError(data.error.code, data.error.message, { status });
+  }
   // A reverse proxy's body size limit is as permanent as the server's own.
   return new ApiError(status === 413 ? 'payload_too_large' : 'network_error', cause.message, { status });
 }
@@ -38,8 +39,9 @@ export function createApiClient(apiUrl) {
       });
     } catch (error) {
       if (signal?.aborted) throw new ApiError('canceled', `Request to ${config.url} was canceled`);
-      if (controller.signal.aborted)
+      if (controller.signal.aborted) {
         throw new ApiError('timeout', `Request to ${config.url} exceeded ${timeout} ms`);
+      }
       throw convertAxiosError(error);
     } finally {
       clearTimeout(timer);

@@ -1,5 +1,4 @@
 // Tells the owner that a box created offline got another number, and offers to reprint its label.
-import NoticeActions from '../NoticeActions';
 import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -8,6 +7,7 @@ import { strings } from '../../locales';
 import { dismissRenumberedBox, selectBoxById } from '../../store';
 import Button from '../Button';
 import Notice from '../Notice';
+import NoticeActions from '../NoticeActions';
 
 /** `otherBoxCount` is the number of renumbered boxes whose notices follow this one. */
 export default function RenumberedBoxNotice({ boxId, previousNumber, otherBoxCount }) {

@@ -1,8 +1,10 @@
 // Entry point of the development fallback's inference process: CenterNet, which knows only COCO's classes.
 import { readFile } from 'node:fs/promises';
+
 import '@tensorflow/tfjs-backend-wasm';
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import tf from '@tensorflow/tfjs-core';
+
 import { containsPoint, FULL_IMAGE_BOX, intersectBoxes } from '../../server/detection/pipeline/boxes.js';
 import { buildRows } from '../../server/detection/pipeline/buildRows.js';
 import { cropImage, decodeImage } from '../../server/detection/pipeline/images.js';

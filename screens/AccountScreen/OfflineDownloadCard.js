@@ -1,5 +1,4 @@
 // "Download for offline": the total size, a confirmation, progress, cancel and resume, and the size used.
-import { formatTimestamp } from '../../utils/calendarDates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -21,6 +20,7 @@ import {
   selectOfflineDownload,
   startOfflineDownload,
 } from '../../store';
+import { formatTimestamp } from '../../utils/calendarDates';
 import { formatBytes } from '../../utils/formatBytes';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { getOfflineDownloadPhase } from '../../utils/getOfflineDownloadPhase';

@@ -1,18 +1,18 @@
 // Every field of a box.
-import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import AutoScrollView from '../../components/AutoScrollView';
 import FieldError from '../../components/FieldError';
-import ProSection from './ProSection';
 import ScrollTarget from '../../components/ScrollTarget';
-import TermPicker from './TermPicker';
 import TextField from '../../components/TextField';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { strings } from '../../locales';
 import { addRecords, removeRecord, setFields } from '../../utils/boxForm';
 import ItemsField from './ItemsField';
 import PhotosField from './PhotosField';
+import ProSection from './ProSection';
+import TermPicker from './TermPicker';
 
 // TermPicker is memoized, so a stable `onChange` keeps its chips from rendering on each keystroke.
 function TermField({ kind, field, values, updateForm }) {

@@ -3,13 +3,13 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { RADIUS } from '../../constants/Metrics';
-import { strings } from '../../locales';
-import { createTerm, selectTerms, selectUser } from '../../store';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import TermDialog from '../../components/TermDialog';
+import { RADIUS } from '../../constants/Metrics';
+import { strings } from '../../locales';
+import { createTerm, selectTerms, selectUser } from '../../store';
 
 const COLLAPSED_TERM_COUNT = 8;
 

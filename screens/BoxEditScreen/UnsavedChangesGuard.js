@@ -1,5 +1,4 @@
 // Asks before the form is left with unsaved changes: by the header, Android's back button or iOS's swipe.
-import { hasUnsavedChanges } from '../../utils/boxFormChanges';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
@@ -11,6 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
 import { deleteBoxForm, selectBoxForm } from '../../store/boxFormThunks';
 import { deleteFormAndReview, selectReview } from '../../store/reviewThunks';
+import { hasUnsavedChanges } from '../../utils/boxFormChanges';
 
 export default function UnsavedChangesGuard({ box, boxId }) {
   const dispatch = useDispatch();

@@ -25,8 +25,9 @@ export default function BoxEditScreen() {
   const restriction = getEditRestriction(box);
   const title = isNew ? strings.boxEdit.newTitle : strings.boxEdit.editTitle;
 
-  if (restriction)
+  if (restriction) {
     return <UnavailableScreen screenTitle={title} {...strings.boxEdit.notEditable[restriction]} />;
+  }
   return (
     <ScreenContainer>
       <ScreenHeader title={title} />

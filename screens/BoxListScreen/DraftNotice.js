@@ -1,9 +1,12 @@
 // Offers to resume each unsaved box form and unfinished review. Renders nothing when there is none.
-import NoticeActions from '../../components/NoticeActions';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 
+import Button from '../../components/Button';
+import ConfirmDialog from '../../components/ConfirmDialog';
+import Notice from '../../components/Notice';
+import NoticeActions from '../../components/NoticeActions';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { strings } from '../../locales';
 import { openBoxForm, openReview } from '../../services/navigation';
@@ -11,9 +14,6 @@ import { selectDrafts } from '../../store';
 import { selectBoxForm, selectFormBox } from '../../store/boxFormThunks';
 import { deleteFormAndReview, selectReview } from '../../store/reviewThunks';
 import { getEditRestriction } from '../../utils/getEditRestriction';
-import Button from '../../components/Button';
-import ConfirmDialog from '../../components/ConfirmDialog';
-import Notice from '../../components/Notice';
 
 function selectDraftBoxIds(state) {
   const boxIds = Object.values(selectDrafts(state)).map(({ data }) => data.boxId);

@@ -5,7 +5,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AccountNotices from '../../components/AccountNotices';
 import BoxCardList from '../../components/BoxCardList';
-import DraftNotice from './DraftNotice';
 import EmptyState from '../../components/EmptyState';
 import SearchField from '../../components/SearchField';
 import { GUTTER } from '../../constants/Metrics';
@@ -16,6 +15,7 @@ import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
 import { runSyncCycle, selectSortMode } from '../../store';
 import { sortBoxes } from '../../utils/sortBoxes';
+import DraftNotice from './DraftNotice';
 import EmptyInventory from './EmptyInventory';
 import SortBar from './SortBar';
 

@@ -1,10 +1,10 @@
 // The Boxes tab: every active box, filtered and sorted.
-import { usePendingPhotoRecovery } from '../../hooks/usePendingPhotoRecovery';
 import { useScrollToTop } from 'expo-router';
 import { useRef } from 'react';
 
 import ScreenContainer from '../../components/ScreenContainer';
 import { useActiveBoxes } from '../../hooks/useActiveBoxes';
+import { usePendingPhotoRecovery } from '../../hooks/usePendingPhotoRecovery';
 import BoxListHeader from './BoxListHeader';
 import FilterableBoxList from './FilterableBoxList';
 

@@ -1,5 +1,4 @@
 // Share box: the owner manages the members, and any other user gets an explanation.
-import UnavailableScreen from '../UnavailableScreen';
 import { useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
 
@@ -9,6 +8,7 @@ import ScreenScrollView from '../../components/ScreenScrollView';
 import { hasPermission } from '../../domain/permissions';
 import { strings } from '../../locales';
 import { selectBoxById } from '../../store';
+import UnavailableScreen from '../UnavailableScreen';
 import SharingControls from './SharingControls';
 
 function describeRestriction(box) {

@@ -27,8 +27,9 @@ function BoxReviewScreen({ boxId, destination }) {
   const restriction = getEditRestriction(box);
   const { title, noReview } = strings.suggestions;
 
-  if (restriction)
+  if (restriction) {
     return <UnavailableScreen screenTitle={title} {...strings.boxEdit.notEditable[restriction]} />;
+  }
   if (!review) return <UnavailableScreen screenTitle={title} {...noReview} />;
 
   const boxItems = form ? applyBoxForm(box, form).items : box.items;

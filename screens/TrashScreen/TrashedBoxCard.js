@@ -1,5 +1,4 @@
 // A trashed box with its deletion date and its two actions.
-import { formatTimestamp } from '../../utils/calendarDates';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -13,6 +12,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useToast } from '../../hooks/useToast';
 import { strings } from '../../locales';
 import { restoreBox, selectTermById } from '../../store';
+import { formatTimestamp } from '../../utils/calendarDates';
 
 export default function TrashedBoxCard({ box, onDelete }) {
   const dispatch = useDispatch();

@@ -21,8 +21,9 @@ export function createEventReporter(printLine) {
       if (!printedProgressLines.has(line)) printLine(line);
       printedProgressLines.add(line);
     } else if (event.type === 'unavailable') {
-      if (!isFailureReported)
+      if (!isFailureReported) {
         printLine(`The photo scanning model is unavailable: ${event.error.message}\n${REMEDY}`);
+      }
       isFailureReported = true;
     } else {
       printLine('Photo scanning is ready (SigLIP 2).');

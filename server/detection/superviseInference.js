@@ -1,5 +1,6 @@
 // Keeps an inference process running, restarts it after a crash, and feeds it from the scan queue.
 import { setTimeout as sleep } from 'node:timers/promises';
+
 import { createScanQueue } from './createScanQueue.js';
 import { DetectionError } from './DetectionError.js';
 

@@ -102,8 +102,9 @@ for (const { id, name, label } of LABEL_FORMATS.filter(({ kind }) => kind === 't
   test(`3 labels on ${name} are 3 pages of the label's size`, async () => {
     const pages = await printLabels(buildDocument(id, createBoxes(3)), 18);
     assert.equal(pages.length, 3);
-    for (const { widthMm, heightMm } of pages)
+    for (const { widthMm, heightMm } of pages) {
       assertWithinTolerance([widthMm, heightMm], [label.width, label.height]);
+    }
   });
 }
 

@@ -1,6 +1,7 @@
 // Decoding uploads to upright RGB pixels.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import { decodeImage } from '../../server/detection/pipeline/images.js';
 import { createImage } from '../server/support/fixtures.js';
 import { drawScene } from './support/drawScene.js';

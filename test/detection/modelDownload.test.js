@@ -4,6 +4,7 @@ import { createHash } from 'node:crypto';
 import { chmodSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+
 import { ensureModelFiles } from '../../server/detection/ensureModelFiles.js';
 import { createTemporaryDirectory } from '../server/support/fixtures.js';
 import { startLoopbackServer } from '../support/backend/startLoopbackServer.js';

@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
+
 import { createDetector } from '../../server/detection/createDetector.js';
 import { SCAN_MODEL_FILES } from '../../server/detection/modelFiles.js';
 import { containsPoint } from '../../server/detection/pipeline/boxes.js';

@@ -1,6 +1,7 @@
 // Whole-photo and point scans of synthetic scenes, with fake models and the real vocabulary.
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
+
 import { computeContainment, computeIou } from '../../server/detection/pipeline/boxes.js';
 import { MAX_CROPS, scanPhoto } from '../../server/detection/pipeline/scanPhoto.js';
 import { scanPoint } from '../../server/detection/pipeline/scanPoint.js';

@@ -1,6 +1,7 @@
 // Fairness, bounds and cancellation in the scan queue.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import {
   createScanQueue,
   MAX_QUEUED_SCANS,

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
+
 import { startInferenceProcess } from '../../server/detection/startInferenceProcess.js';
 import { superviseInference } from '../../server/detection/superviseInference.js';
 import { waitForStatus } from './support/waitForStatus.js';

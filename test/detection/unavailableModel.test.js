@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
+
 import { createDevDetector } from '../../dev/detection/createDevDetector.js';
 import { createDetector } from '../../server/detection/createDetector.js';
 import { LOCALIZER_FILE } from '../../server/detection/modelFiles.js';

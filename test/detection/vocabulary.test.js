@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+
 import { ITEM_NAMES } from '../../constants/itemNames.js';
 import { MAX_NAME_LENGTH } from '../../domain/limits.js';
 import { classifyEmbedding } from '../../server/detection/pipeline/classifyEmbedding.js';

@@ -15,8 +15,9 @@ export default function DateTimePicker(props) {
 
 export const DateTimePickerAndroid = {
   open(props) {
-    if (Platform.OS !== 'android')
+    if (Platform.OS !== 'android') {
       throw new Error(`DateTimePickerAndroid is not supported on ${Platform.OS}`);
+    }
     assertValue(props.value);
     androidDialogProps = props;
   },

@@ -1,5 +1,4 @@
 // The pure rules of the box form.
-import { buildBoxSave, hasUnsavedChanges, validateBoxForm } from '../../utils/boxFormChanges.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -12,6 +11,7 @@ import {
   setFields,
   updateItem,
 } from '../../utils/boxForm.js';
+import { buildBoxSave, hasUnsavedChanges, validateBoxForm } from '../../utils/boxFormChanges.js';
 
 const MUG = { id: 'mug', name: 'Mug', quantity: 6, note: null };
 const BOX = { ...createBlankBox({ ownerId: 'owner', locationId: null }), name: 'Kitchen', items: [MUG] };

@@ -1,5 +1,4 @@
 // The pure rules of a suggestion review.
-import { findRowAtPoint } from '../../utils/review/outlines.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -9,6 +8,7 @@ import { itemFieldsSchema } from '../../domain/schemas.js';
 import { buildReviewChanges } from '../../utils/review/buildReviewChanges.js';
 import { describeRows } from '../../utils/review/describeRows.js';
 import { describeScanProblem } from '../../utils/review/describeScanProblem.js';
+import { findRowAtPoint } from '../../utils/review/outlines.js';
 import { getCropLayout } from '../../utils/review/regions.js';
 import {
   addRow,

@@ -3,8 +3,8 @@ import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { countBoxesByTerm } from '../countBoxesByTerm.js';
 import { getBoxTerms } from '../getBoxTerms.js';
-import { foldSearchText } from './searchQuery.js';
 import { sortBoxesByNumber } from '../sortBoxes.js';
+import { foldSearchText } from './searchQuery.js';
 
 const getItemTexts = weakMapMemoize((items) =>
   items.map((item) => foldSearchText(item.note ? `${item.name} ${item.note}` : item.name)),

@@ -30,8 +30,9 @@ function getCommonPrefix(first, second) {
 function createToken(word) {
   const text = word.replace(OUTER_PUNCTUATION_PATTERN, '') || word;
   const singular = ENGLISH_WORD_PATTERN.test(text) ? pluralize.singular(text) : text;
-  if (singular === text || !ENGLISH_WORD_PATTERN.test(singular))
+  if (singular === text || !ENGLISH_WORD_PATTERN.test(singular)) {
     return { text, stem: text, singularPattern: null };
+  }
   return { text, stem: getCommonPrefix(text, singular), singularPattern: new RegExp(`${singular}\\b`) };
 }
 

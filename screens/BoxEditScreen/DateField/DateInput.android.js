@@ -2,8 +2,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatDisplayDate, formatIsoDate } from '../../../utils/calendarDates';
 import Button from '../../../components/Button';
+import { formatDisplayDate, formatIsoDate } from '../../../utils/calendarDates';
 
 export default function DateInput({ label, value, minimum, onChange }) {
   const displayDate = formatDisplayDate(value);

@@ -1,9 +1,9 @@
 // A labeled date picker with its error below. `value` and `minimum` are `yyyy-MM-dd` text.
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '../../../constants/Metrics';
 import AppText from '../../../components/AppText';
 import FieldError from '../../../components/FieldError';
+import { MIN_TOUCH_SIZE } from '../../../constants/Metrics';
 import DateInput from './DateInput';
 
 export default function DateField({ label, value, minimum, error, onChange }) {

@@ -1,9 +1,9 @@
 // The heading of one Pro feature, with a padlock while it is unavailable.
 import { StyleSheet, View } from 'react-native';
 
-import { strings } from '../../../locales';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
+import { strings } from '../../../locales';
 
 export default function FeatureHeader({ title, description, hasPro }) {
   return (

@@ -1,13 +1,13 @@
 // The reminder of the box being edited. Only the owner changes it, and without Pro can only clear it.
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
+import Button from '../../../components/Button';
+import FieldError from '../../../components/FieldError';
+import ReminderSummary from '../../../components/ReminderSummary';
 import { PRO_BENEFITS } from '../../../constants/ProBenefits';
 import { hasPermission } from '../../../domain/permissions';
 import { strings } from '../../../locales';
 import { formatIsoDate } from '../../../utils/calendarDates';
-import Button from '../../../components/Button';
-import FieldError from '../../../components/FieldError';
-import ReminderSummary from '../../../components/ReminderSummary';
 import FeatureHeader from './FeatureHeader';
 import ReminderFields from './ReminderFields';
 import ScheduleButton from './ScheduleButton';

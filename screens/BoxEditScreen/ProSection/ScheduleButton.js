@@ -2,9 +2,9 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import { selectUser } from '../../../store';
 import Button from '../../../components/Button';
 import EmailVerificationDialog from '../../../components/EmailVerificationDialog';
+import { selectUser } from '../../../store';
 
 export default function ScheduleButton({ label, onSchedule }) {
   const isEmailVerified = useSelector((state) => selectUser(state)?.isEmailVerified);

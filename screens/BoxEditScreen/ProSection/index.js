@@ -3,13 +3,13 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { PROMOTION_GRADIENT } from '../../../constants/Palette';
-import { strings } from '../../../locales';
-import { selectHasProForBox } from '../../../store';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Notice from '../../../components/Notice';
+import { PROMOTION_GRADIENT } from '../../../constants/Palette';
+import { strings } from '../../../locales';
+import { selectHasProForBox } from '../../../store';
 import AttachmentSection from './AttachmentSection';
 import ReminderSection from './ReminderSection';
 

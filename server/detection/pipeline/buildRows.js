@@ -44,8 +44,9 @@ export function selectDistinctItems(detections) {
     .sort(compareConfidences);
   const distinctItems = [];
   for (const item of items) {
-    if (!isGroup(item, items) && !distinctItems.some((other) => isDuplicate(other, item)))
+    if (!isGroup(item, items) && !distinctItems.some((other) => isDuplicate(other, item))) {
       distinctItems.push(item);
+    }
   }
   return distinctItems;
 }

@@ -1,5 +1,6 @@
 // Decodes an upload to upright RGB pixels and cuts model inputs from them.
 import sharp from 'sharp';
+
 import { MAX_PHOTO_SIDE_PIXELS } from '../../../domain/limits.js';
 import { DetectionError } from '../DetectionError.js';
 

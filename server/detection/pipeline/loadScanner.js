@@ -1,5 +1,6 @@
 // Loads the models and the vocabulary, and joins them into one function from an upload to rows.
 import { join } from 'node:path';
+
 import { IMAGE_ENCODER_FILE, LOCALIZER_FILE } from '../modelFiles.js';
 import { loadVocabulary } from '../vocabulary/vocabularyFiles.js';
 import { decodeImage } from './images.js';

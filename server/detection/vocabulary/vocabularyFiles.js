@@ -1,6 +1,7 @@
 // Reads and writes the vocabulary: the entries, and one int8 text embedding per phrase.
 import { createHash } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
+
 import { normalizeVector } from '../pipeline/vectors.js';
 import { parseEntries } from './parseEntries.js';
 

@@ -21,8 +21,9 @@ function hideEmptyOverlays(page) {
     for (const element of document.querySelectorAll('div:empty')) {
       const { position, pointerEvents, backgroundColor, backgroundImage } = getComputedStyle(element);
       const isTransparent = backgroundColor === 'rgba(0, 0, 0, 0)' && backgroundImage === 'none';
-      if (position === 'absolute' && pointerEvents === 'none' && isTransparent)
+      if (position === 'absolute' && pointerEvents === 'none' && isTransparent) {
         element.style.display = 'none';
+      }
     }
   });
 }
@@ -48,8 +49,9 @@ export async function findWcagViolations(page) {
     const findings = violations.flatMap(({ id, nodes }) =>
       nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
     );
-    if (!passes.some(({ id }) => id === 'color-contrast'))
+    if (!passes.some(({ id }) => id === 'color-contrast')) {
       findings.push('color-contrast: no text was measured');
+    }
     return findings;
   }, WCAG_TAGS);
 }

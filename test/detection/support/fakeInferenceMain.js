@@ -1,5 +1,6 @@
 // An inference process with no model. The text in `imageBuffer` selects how a scan behaves.
 import { once } from 'node:events';
+
 import { DetectionError } from '../../../server/detection/DetectionError.js';
 import { serveScans } from '../../../server/detection/serveScans.js';
 

@@ -8,8 +8,9 @@ const TIMEOUT_MS = 120_000;
 export async function waitForStatus(detector, expectedStatus) {
   const deadline = Date.now() + TIMEOUT_MS;
   while ((await detector.getStatus()) !== expectedStatus) {
-    if (Date.now() > deadline)
+    if (Date.now() > deadline) {
       throw new Error(`status is not ${expectedStatus} after TIMEOUT_MS ${TIMEOUT_MS}`);
+    }
     await sleep(POLL_INTERVAL_MS);
   }
 }

@@ -1,4 +1,4 @@
-// Gets photos from the camera or the library as upright JPEG files of at most MAX_PHOTO_SIDE_PIXELS.
+// Gets photos from the camera or the library as upright image files of at most MAX_PHOTO_SIDE_PIXELS.
 // Each function resolves to `{ images, errors }`: `{ id, uri, width, height }` for each converted photo, and an
 // error for each other one. Both are empty if the user cancels.
 import { randomUUID } from 'expo-crypto';
@@ -8,26 +8,33 @@ import * as ImagePicker from 'expo-image-picker';
 import { MAX_PHOTO_SIDE_PIXELS } from '../domain/limits';
 import { ApiError } from './ApiError';
 import { decodeImage } from './imageDecoder';
+import { launchPhotoLibrary } from './photoLibrary';
 import { StorageError } from './StorageError';
 
 const JPEG_QUALITY = 0.85;
+// Android and browsers encode transparent pixels as black in a JPEG, and the native manipulator cannot fill a
+// background. These types are therefore saved as PNG, which the server flattens onto white.
+const ALPHA_MIME_TYPES = ['image/png', 'image/webp', 'image/gif'];
 
 export class CameraDeniedError extends Error {}
 
-async function decodePhoto(uri) {
+async function decodeAsset({ uri, type }) {
   try {
     return await decodeImage(uri, MAX_PHOTO_SIDE_PIXELS);
   } catch (cause) {
-    throw new ApiError('invalid_image', 'The picked file could not be decoded as an image', { cause });
+    const code = type === 'image' ? 'invalid_image' : 'unsupported_image';
+    throw new ApiError(code, `Failed to decode an asset of type ${type}`, { cause });
   }
 }
 
-async function saveJpeg(image) {
+async function saveImage(image, sourceMimeType) {
+  const format = ALPHA_MIME_TYPES.includes(sourceMimeType) ? SaveFormat.PNG : SaveFormat.JPEG;
+
   try {
-    const { uri, width, height } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
     return { id: randomUUID(), uri, width, height };
   } catch (cause) {
-    throw new StorageError('Failed to write the JPEG file to the cache directory', { cause });
+    throw new StorageError(`Failed to write a ${format} file to the cache directory`, { cause });
   } finally {
     image.release();
   }
@@ -37,9 +44,9 @@ async function saveJpeg(image) {
 async function convertResult(result) {
   const images = [];
   const errors = [];
-  for (const { uri } of result?.assets ?? []) {
+  for (const asset of result?.assets ?? []) {
     try {
-      images.push(await saveJpeg(await decodePhoto(uri)));
+      images.push(await saveImage(await decodeAsset(asset), asset.mimeType));
     } catch (error) {
       errors.push(error);
     }
@@ -62,11 +69,8 @@ export async function captureImages() {
   return convertResult(await launchCamera());
 }
 
-/** The system's photo picker needs no permission. */
 export async function pickLibraryImages({ allowsMultipleSelection }) {
-  return convertResult(
-    await ImagePicker.launchImageLibraryAsync({ mediaTypes: ['images'], allowsMultipleSelection }),
-  );
+  return convertResult(await launchPhotoLibrary({ allowsMultipleSelection }));
 }
 
 /** Resolves to the photos that were picked while Android had destroyed the app's activity. */

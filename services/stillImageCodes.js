@@ -1,10 +1,10 @@
 // Reads QR codes from still images: a picture from the running camera, or a photo from the library.
 import { scanFromURLAsync } from 'expo-camera';
 import { File } from 'expo-file-system';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { convertToViewBounds, locateCode } from '../utils/labelScan/codeGeometry';
 import { decodeImage } from './imageDecoder';
+import { launchPhotoLibrary } from './photoLibrary';
 
 const PICTURE_OPTIONS = { quality: 0.7, shutterSound: false };
 
@@ -27,7 +27,7 @@ export async function captureCameraResults(camera, viewSize) {
 
 /** Resolves to the located codes of a photo that the user picks, or to null if the user cancels. */
 export async function pickPhotoCodes() {
-  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+  const { canceled, assets } = await launchPhotoLibrary();
   if (canceled) return null;
 
   // Decoding applies the EXIF orientation, which the iOS code reader ignores when it reports bounds.

@@ -27,5 +27,6 @@ export default {
   projects: [createProject('ios'), createProject('android')],
   // The first test of a file also transforms the app when the cache is cold.
   testTimeout: 120_000,
+  verbose: true,
   workerIdleMemoryLimit: '2GB',
 };

@@ -16,7 +16,7 @@ export function setAppleError(errorCode) {
   outcome = { errorCode };
 }
 
-export function reset() {
+export function resetMock() {
   setAppleError('ERR_REQUEST_CANCELED');
 }
 
@@ -27,8 +27,9 @@ export async function isAvailableAsync() {
 /** Like the native module, passes `nonce` to the token unchanged. */
 export async function signInAsync({ nonce }) {
   const { errorCode, signToken, fullName } = outcome;
-  if (errorCode)
+  if (errorCode) {
     throw Object.assign(new Error(`Authorization failed with ${errorCode}`), { code: errorCode });
+  }
   return { identityToken: await signToken(nonce), fullName };
 }
 

@@ -140,7 +140,7 @@ export function getPictureCount() {
   return codesByPictureUri.size;
 }
 
-export function reset() {
+export function resetMock() {
   codesByPictureUri.clear();
   visibleCodes = [];
   setCameraPermission('granted');

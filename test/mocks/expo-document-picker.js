@@ -20,6 +20,6 @@ export function queueDocument(document) {
   queuedDocuments.push(document);
 }
 
-export function reset() {
+export function resetMock() {
   queuedDocuments = [];
 }

@@ -226,7 +226,7 @@ export function failNextWrite() {
 }
 
 /** Test control: deletes all files and clears the other controls. */
-export function reset() {
+export function resetMock() {
   if (rootPath) fs.rmSync(rootPath, { recursive: true, force: true });
   rootPath = null;
   shouldFailNextWrite = false;

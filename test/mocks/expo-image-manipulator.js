@@ -71,6 +71,6 @@ export function getLargestBitmapSide() {
   return largestBitmapSide;
 }
 
-export function reset() {
+export function resetMock() {
   largestBitmapSide = 0;
 }

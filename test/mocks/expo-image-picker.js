@@ -70,7 +70,7 @@ export function setCameraAllowed(isAllowed) {
   isCameraAllowed = isAllowed;
 }
 
-export function reset() {
+export function resetMock() {
   queuedResults = [];
   pendingResult = null;
   hasRequestedCamera = false;

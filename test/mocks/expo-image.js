@@ -27,6 +27,6 @@ export function listCachedUris() {
   return [...cachedUris];
 }
 
-export function reset() {
+export function resetMock() {
   cachedUris.clear();
 }

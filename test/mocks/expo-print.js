@@ -42,7 +42,7 @@ export function failNextRender() {
   nextErrorCodes.render = Platform.OS === 'ios' ? 'ERR_PDF_SAVING' : 'ERR_PDF_WRITE';
 }
 
-export function reset() {
+export function resetMock() {
   printJobs = [];
   nextErrorCodes = {};
 }

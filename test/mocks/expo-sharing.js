@@ -15,6 +15,6 @@ export function getSharedFiles() {
   return sharedFiles;
 }
 
-export function reset() {
+export function resetMock() {
   sharedFiles = [];
 }

@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import { request as createHttpRequest } from 'node:http';
 import { fileURLToPath } from 'node:url';
 
+// React Native exposes this class only as a global, which its Jest environment does not install.
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 const MULTIPART_BOUNDARY = 'underlid-test-boundary';

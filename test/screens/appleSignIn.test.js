@@ -1,10 +1,11 @@
 // Sign in with Apple, with identity tokens that the server verifies against a local key set.
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { setAppleAccount, setAppleError } from '../mocks/expo-apple-authentication';
-import { pressText } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { pressLabel, pressText } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const BUTTON_LABEL = 'Continue with Apple';
 const FAILURE_MESSAGE = "Couldn't sign in with Apple. Try again, or use your email.";
@@ -14,7 +15,7 @@ const backend = setUpBackend();
 beforeEach(() => renderApp({ backend }));
 
 function pressAppleButton() {
-  return act(async () => fireEvent.press(screen.getByLabelText(BUTTON_LABEL)));
+  return act(async () => pressLabel(BUTTON_LABEL));
 }
 
 function signInWithClaims(claims, fullName) {
@@ -37,7 +38,7 @@ if (Platform.OS === 'ios') {
     expect(screen.queryByText('Confirm your email')).toBeNull();
   });
 
-  test('it joins the verified account that has the same address', async () => {
+  test('a sign-in links to the verified account that has the same address', async () => {
     const account = await backend.createAccount();
     await account.createBox({ name: 'Dishes' });
 
@@ -46,7 +47,7 @@ if (Platform.OS === 'ios') {
     expect(await screen.findByText('Dishes')).toBeOnTheScreen();
   });
 
-  test('it does not join an unverified account', async () => {
+  test('a sign-in does not link to an unverified account', async () => {
     const { email } = await backend.createAccount({ isEmailVerified: false });
 
     await signInWithClaims({ email });

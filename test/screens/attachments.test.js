@@ -6,10 +6,12 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { runSyncCycle } from '../../store';
 import { queueDocument } from '../mocks/expo-document-picker';
-import { reset as deleteDeviceFiles } from '../mocks/expo-file-system';
+import { resetMock as deleteDeviceFiles } from '../mocks/expo-file-system';
 import { getSharedFiles } from '../mocks/expo-sharing';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { saveBoxForm } from '../support/saveBoxForm';
+import { saveBoxForm } from '../support/boxSteps';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const BYTES_PER_MB = 1024 ** 2;
 const PDF_MIME_TYPE = 'application/pdf';
@@ -46,7 +48,7 @@ async function addMember(role, options) {
 }
 
 async function pressAddFile() {
-  fireEvent.press(screen.getByLabelText('Add file'));
+  pressLabel('Add file');
   await waitFor(() => expect(screen.getByLabelText('Add file')).not.toBeBusy());
 }
 
@@ -105,7 +107,7 @@ test.each([
 test('one of 10 attachments can be replaced in a single save', async () => {
   await uploadManuals(10);
   const { store } = await renderEdit();
-  fireEvent.press(screen.getByLabelText('Remove manual-1.pdf'));
+  pressLabel('Remove manual-1.pdf');
   await pickFile();
   await saveBoxForm(store);
 
@@ -166,12 +168,19 @@ test('a file that is not on the device needs a connection', async () => {
   expect(await screen.findByText(/This file isn't on your phone yet/)).toBeOnTheScreen();
 });
 
-test('after Pro lapses, a file can be downloaded but not added', async () => {
+test('after Pro lapses, a file cannot be added', async () => {
   await uploadManuals(1);
   await backend.setPro(owner.email, false);
   await renderEdit();
 
   expect(screen.queryByLabelText('Add file')).toBeNull();
+});
+
+test('after Pro lapses, a file can be downloaded', async () => {
+  await uploadManuals(1);
+  await backend.setPro(owner.email, false);
+  await renderEdit();
+
   expect((await openAttachment(await screen.findByText('manual-1.pdf'))).buffer.toString()).toBe('manual');
 });
 
@@ -190,7 +199,7 @@ test("a free editor can attach a file to a Pro owner's box", async () => {
   expect(await getServerFileNames()).toEqual(['receipt.pdf']);
 });
 
-test("a Pro editor finds a free owner's box locked, with no upgrade button", async () => {
+test("a free owner's box is locked for a Pro editor, with no upgrade button", async () => {
   await backend.setPro(owner.email, false);
   await renderEdit(await addMember('editor', { isPro: true }));
 

@@ -1,9 +1,10 @@
 // The swipe, the long-press menu and the screen reader actions of a box card.
-import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
-import { getBoxCard, getCardNames, swipeBoxCard } from '../support/boxCards';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { getBoxCard, getCardNames, swipeBoxCard } from '../support/boxCardSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const FULL_SWIPE = { dx: -160 };
 
@@ -59,7 +60,7 @@ describe('swiping', () => {
     ['a swipe to the right', 'owner', { dx: 160 }],
     ['a diagonal scroll', 'owner', { dx: -160, dy: 300 }],
     ["an editor's swipe", 'editor', FULL_SWIPE],
-  ])('%s keeps the box', async (description, role, offset) => {
+  ])('%s keeps the box', async (_description, role, offset) => {
     await renderAs(role);
     await swipeBoxCard('Tools', offset);
     await waitForSwipeEnd();
@@ -86,7 +87,7 @@ describe('the long-press menu', () => {
     expect(getMenuLabels()).toEqual(expectedLabels);
   });
 
-  test('acceptance check 6: it offers a viewer no Edit or Trash', async () => {
+  test('acceptance check 6: the long-press menu offers a viewer no Edit or Trash', async () => {
     await renderAs('viewer');
     expect(getMenuLabels()).toEqual(['Favorite']);
   });
@@ -94,7 +95,7 @@ describe('the long-press menu', () => {
   test('Edit opens Box edit', async () => {
     await renderAs('owner');
     fireEvent.press(openMenu().getByText('Edit'));
-    await waitFor(() => expect(getPathname()).toBe(`/box/${box.id}/edit`));
+    await waitForPathname(`/box/${box.id}/edit`);
   });
 
   test('Trash reaches the server', async () => {

@@ -6,9 +6,10 @@ import { Dimensions } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { runSyncCycle, saveBox } from '../../store';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
-import { renderCodeImage } from '../support/renderCodeImage';
-import { expectBoxDetail } from '../support/scanning';
+import { createBlankJpeg } from '../support/blankImages';
+import { expectBoxDetail } from '../support/boxSteps';
+import { getPathname, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const ACTION_NAMES = ['Edit', 'Add items', 'Print label', 'Share', 'Scan contents with AI'];
 const backend = setUpBackend();
@@ -25,7 +26,7 @@ function listActionNames() {
 
 async function uploadPhoto(box) {
   const file = { id: randomUUID(), boxId: box.id, fileName: 'photo.jpg', mimeType: 'image/jpeg' };
-  await owner.uploadFile('/photos', { ...file, buffer: await renderCodeImage([]) });
+  await owner.uploadFile('/photos', { ...file, buffer: await createBlankJpeg() });
   return file.id;
 }
 
@@ -91,9 +92,13 @@ test('an empty box offers "Scan contents with AI" first below the header', async
 });
 
 test.each([
-  ['editor', ['Edit', 'Add items', 'Print label', 'Scan contents with AI']],
-  ['viewer', ['Print label']],
-])('the role %s has the actions %j', async (role, expectedNames) => {
+  [
+    'an editor gets every action except Share',
+    'editor',
+    ['Edit', 'Add items', 'Print label', 'Scan contents with AI'],
+  ],
+  ['acceptance check 6: a viewer gets no edit controls', 'viewer', ['Print label']],
+])('%s', async (_title, role, expectedNames) => {
   const box = await owner.createBox({ items: [{ name: 'Tent' }] });
   const member = await backend.createAccount();
   await owner.shareBox(box.id, member.email, role);

@@ -1,17 +1,15 @@
 // Creating and editing a box through its form.
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import sharp from 'sharp';
 
 import { selectBoxById, selectPendingChangeCount } from '../../store';
 import { queueImages } from '../mocks/expo-image-picker';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import {
-  addFormItem,
-  createBlankImage,
-  openBox,
-  pressButton,
-  waitForPathname,
-  waitForServerBox,
-} from '../support/scanSteps';
+import { createBlankImage, createBlankJpeg } from '../support/blankImages';
+import { addFormItem, getItemNames, openBox, waitForServerBox } from '../support/boxSteps';
+import { pressButton } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
+import { waitForPromise } from '../support/waitForPromise';
 
 const backend = setUpBackend();
 
@@ -106,7 +104,7 @@ test.each([
   }
   nowSpy.mockImplementation(Date.now);
 
-  expect(screen.getAllByLabelText('Item name').map(({ props }) => props.value)).toEqual(expectedNames);
+  expect(getItemNames()).toEqual(expectedNames);
 });
 
 test('the return key in the last item starts the next one', async () => {
@@ -127,10 +125,7 @@ test('the return key of a new item reads Next before a name is typed', async () 
 
 test('several library photos can be added, and a removed one is not saved', async () => {
   const { box, store } = await openEditForm();
-  queueImages(
-    { buffer: await createBlankImage(100, 100).jpeg().toBuffer() },
-    { buffer: await createBlankImage(200, 100).jpeg().toBuffer() },
-  );
+  queueImages({ buffer: await createBlankJpeg(100, 100) }, { buffer: await createBlankJpeg(200, 100) });
 
   await pressButton('Choose photos from library');
   await screen.findByLabelText('Remove photo 2');
@@ -141,9 +136,24 @@ test('several library photos can be added, and a removed one is not saved', asyn
   expect(selectBoxById(store.getState(), box.id).photos).toMatchObject([{ width: 200 }]);
 });
 
+test('a transparent PNG is stored on the server with a white background', async () => {
+  const buffer = await createBlankImage().negate({ alpha: false }).ensureAlpha(0).png().toBuffer();
+  const { account } = await openEditForm();
+  queueImages({ buffer, mimeType: 'image/png' });
+
+  await pressButton('Choose photos from library');
+  await screen.findByLabelText('Remove photo 1');
+  await pressButton('Save');
+
+  const { photos } = await waitForServerBox(account, { photos: [{ width: 400 }] });
+  const { body } = await account.request('GET', `/photos/${photos[0].id}`);
+  const pixels = await waitForPromise(sharp(body).raw().toBuffer());
+  expect([...pixels.subarray(0, 3)]).toEqual([255, 255, 255]);
+});
+
 test('a damaged photo among several is reported, and the others are added', async () => {
   await openEditForm();
-  const buffer = await createBlankImage().jpeg().toBuffer();
+  const buffer = await createBlankJpeg();
   queueImages({ buffer }, { buffer: buffer.subarray(0, 10) }, { buffer });
 
   await pressButton('Choose photos from library');

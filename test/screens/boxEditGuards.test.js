@@ -4,8 +4,11 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { runSyncCycle, selectBoxById, selectDrafts } from '../../store';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { openBox, pickPhoto, pressButton, SCAN_LABEL, waitForPathname } from '../support/scanSteps';
+import { openBox } from '../support/boxSteps';
+import { pressButton } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { pickPhoto, SCAN_LABEL } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 
@@ -35,7 +38,7 @@ function performSystemBack() {
   fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
 }
 
-test("the system's back gesture asks first, and Keep editing keeps the text", async () => {
+test("the system's back gesture prompts for confirmation, and Keep editing keeps the text", async () => {
   await openChangedForm();
 
   performSystemBack();
@@ -55,7 +58,7 @@ test('Discard leaves the box unchanged and deletes the draft', async () => {
   expect(selectDrafts(store.getState())).toEqual({});
 });
 
-test('a reverted change does not ask', async () => {
+test('a reverted change needs no confirmation', async () => {
   const { box, store } = await openChangedForm();
   fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
 
@@ -65,7 +68,7 @@ test('a reverted change does not ask', async () => {
   expect(selectDrafts(store.getState())).toEqual({});
 });
 
-test('leaving a new box with an unfinished review asks first', async () => {
+test('leaving a new box with an unfinished review prompts for confirmation', async () => {
   await renderApp({ backend, account: await backend.createAccount() });
   act(() => router.push('/box/new'));
   await pickPhoto(SCAN_LABEL);
@@ -85,7 +88,7 @@ test('a viewer gets an explanation instead of the form', async () => {
   expect(screen.queryByLabelText('Name')).toBeNull();
 });
 
-test('the form gives way to an explanation when the box becomes inaccessible', async () => {
+test('an explanation replaces the form when the box becomes inaccessible', async () => {
   const { owner, box, store } = await openSharedBoxForm('editor');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Pantry');
 

@@ -1,9 +1,11 @@
 // The content, filter, sort and loading states of the Boxes tab.
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { startSession } from '../../store';
-import { getBoxCard, getCardNames } from '../support/boxCards';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { getBoxCard, getCardNames } from '../support/boxCardSteps';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const EMPTY_TITLE = 'No boxes yet – add your first box';
 
@@ -30,7 +32,7 @@ function typeFilter(text) {
 }
 
 async function selectSortMode(label) {
-  fireEvent.press(screen.getByLabelText(/^Sort by:/));
+  pressLabel(/^Sort by:/);
   fireEvent.press(screen.getByRole('radio', { name: label }));
   await screen.findByLabelText(`Sort by: ${label}`);
 }
@@ -41,8 +43,8 @@ describe('without boxes', () => {
   test.each(['Add your first box', 'Add box'])('"%s" opens a new box', async (label) => {
     await renderBoxes();
     expect(screen.getByText(EMPTY_TITLE)).toBeVisible();
-    fireEvent.press(screen.getByLabelText(label));
-    await waitFor(() => expect(getPathname()).toBe('/box/new'));
+    pressLabel(label);
+    await waitForPathname('/box/new');
   });
 
   test('the first pull shows a busy state instead of the empty state', async () => {
@@ -56,7 +58,7 @@ describe('without boxes', () => {
     await signInWithFault({ mode: 'disconnect' });
     await screen.findByText("Couldn't get your boxes");
     await backend.setFaults([]);
-    fireEvent.press(screen.getByLabelText('Retry'));
+    pressLabel('Retry');
     expect(await screen.findByText('Books')).toBeVisible();
   });
 });
@@ -90,7 +92,7 @@ describe('a card', () => {
     const box = await account.createBox({ name: 'Books' });
     await renderBoxes();
     fireEvent.press(getBoxCard('Books'));
-    await waitFor(() => expect(getPathname()).toBe(`/box/${box.id}`));
+    await waitForPathname(`/box/${box.id}`);
   });
 });
 
@@ -111,7 +113,7 @@ describe('the filter', () => {
     expect(getCardNames()).toEqual(['Books', 'Year 1']);
   });
 
-  test('says so when nothing matches', async () => {
+  test('shows an empty state when nothing matches', async () => {
     await renderBoxes('Books');
     typeFilter('kayak');
     expect(screen.getByText('Nothing found')).toBeVisible();
@@ -162,6 +164,6 @@ describe('pull to refresh', () => {
 
 test('"Print labels" opens Labels', async () => {
   await renderBoxes('Books');
-  fireEvent.press(screen.getByLabelText('Print labels'));
-  await waitFor(() => expect(getPathname()).toBe('/labels'));
+  pressLabel('Print labels');
+  await waitForPathname('/labels');
 });

@@ -1,4 +1,4 @@
-// Forms, photos and reviews outlive navigation, restarts and an expired session.
+// Forms, photos and reviews persist across navigation, restarts and an expired session.
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
@@ -13,19 +13,12 @@ import {
 } from '../../store';
 import { emptyCacheDirectory, moveDocumentDirectory } from '../mocks/expo-file-system';
 import { launchCameraAsync, setPendingImages } from '../mocks/expo-image-picker';
-import { renderApp, setUpBackend, stopApp } from '../support/renderApp';
-import {
-  addFormItem,
-  createBlankImage,
-  openBox,
-  pickPhoto,
-  pressButton,
-  pressCheckbox,
-  SCAN_LABEL,
-  scanBox,
-  waitForPathname,
-  waitForServerBox,
-} from '../support/scanSteps';
+import { createBlankJpeg } from '../support/blankImages';
+import { addFormItem, getItemNames, openBox, waitForServerBox } from '../support/boxSteps';
+import { pressButton, pressCheckbox } from '../support/controlSteps';
+import { renderApp, stopApp, waitForPathname } from '../support/renderApp';
+import { pickPhoto, SCAN_LABEL, scanBox } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 import { HAMMER, MUGS } from '../support/suggestions';
 
 const backend = setUpBackend();
@@ -56,14 +49,14 @@ async function expireSessionDuringReview() {
   return { account, box, store };
 }
 
-test('the form is back, with no busy control, after the app is stopped with the camera open', async () => {
+test('the form is restored, with no busy control, after the app is stopped with the camera open', async () => {
   await stopAppWithCameraOpen();
 
   await renderApp({ backend });
   await pressButton('Continue');
 
   expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Camping');
-  expect(screen.getAllByLabelText('Item name').map(({ props }) => props.value)).toEqual(['Tent', 'Stove']);
+  expect(getItemNames()).toEqual(['Tent', 'Stove']);
   expect(screen.getByRole('button', { name: SCAN_LABEL })).not.toBeBusy();
 });
 
@@ -71,7 +64,7 @@ if (Platform.OS === 'android') {
   test('a photo taken while the activity was destroyed is scanned into the restored form', async () => {
     await backend.setSuggestions([HAMMER]);
     const account = await stopAppWithCameraOpen();
-    setPendingImages({ buffer: await createBlankImage().jpeg().toBuffer() });
+    setPendingImages({ buffer: await createBlankJpeg() });
 
     const { store } = await renderApp({ backend });
     const listDraftFileIds = () =>
@@ -120,7 +113,7 @@ test('discarding a review deletes its draft', async () => {
   expect(selectDrafts(store.getState())).toEqual({});
 });
 
-test('a late answer for one box does not appear in the review of another', async () => {
+test('a late response for one box does not appear in the review of another', async () => {
   const account = await backend.createAccount();
   const firstBox = await account.createBox();
   const secondBox = await account.createBox();
@@ -140,10 +133,10 @@ test('a late answer for one box does not appear in the review of another', async
   await screen.findByDisplayValue('Hammer');
   await act(async () => resolveFirstScan([MUGS]));
 
-  expect(screen.getAllByLabelText('Item name').map(({ props }) => props.value)).toEqual(['Hammer']);
+  expect(getItemNames()).toEqual(['Hammer']);
 });
 
-test('after a 401, the same user gets back the review and the queued changes', async () => {
+test('after a 401, the same user recovers the review and the queued changes', async () => {
   const { account, box, store } = await expireSessionDuringReview();
 
   await act(() => store.dispatch(signIn({ email: account.email, password: account.password })));

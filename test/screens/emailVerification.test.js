@@ -1,8 +1,10 @@
 // Verification of a new account's address, from the notice on the Boxes tab.
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressText, submitSignUp, waitForMailedCode } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { submitSignUp, waitForMailedCode } from '../support/accountSteps';
+import { fillFields, pressText } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 

@@ -46,7 +46,7 @@ describe('a text field', () => {
   test.each([
     ['a screen', ScreenScrollView],
     ['a dialog', (props) => <Dialog isVisible {...props} />],
-  ])('of %s scrolls into view when the keyboard shrinks the viewport', (description, Container) => {
+  ])('of %s scrolls into view when the keyboard shrinks the viewport', (_description, Container) => {
     renderInSafeArea(
       <Container>
         <TextField label="Email" />

@@ -1,12 +1,15 @@
 // `app-box:v1:<boxId>` links, as the system's camera app sends them.
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { Linking } from 'react-native';
 
 import appConfig from '../../app.config';
 import { formatQrPayload } from '../../domain/qrPayload';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
-import { expectBoxDetail } from '../support/scanning';
+import { submitSignIn } from '../support/accountSteps';
+import { expectBoxDetail } from '../support/boxSteps';
+import { pressButton } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -30,15 +33,9 @@ function openLink(url) {
   return act(() => listener({ url }));
 }
 
-async function submitSignIn() {
-  fireEvent.changeText(await screen.findByLabelText('Email'), account.email);
-  fireEvent.changeText(screen.getByLabelText('Password'), account.password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
-}
-
 async function expectBackToLeadTo(pathname) {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await waitFor(() => expect(getPathname()).toBe(pathname));
+  await waitForPathname(pathname);
 }
 
 beforeEach(async () => {
@@ -60,7 +57,7 @@ test('a cold start opens the box above the box list, without a connection', asyn
 
 test('a cold start opens the box after sign-in', async () => {
   await launchApp({ launchUrl: box.qrPayload });
-  await submitSignIn();
+  await submitSignIn(account);
   await expectBoxDetail(box);
   await expectBackToLeadTo('/');
 });
@@ -68,7 +65,7 @@ test('a cold start opens the box after sign-in', async () => {
 test('a link that arrives on the sign-in screen opens after sign-in', async () => {
   await launchApp({});
   await openLink(box.qrPayload);
-  await submitSignIn();
+  await submitSignIn(account);
   await expectBoxDetail(box);
 });
 
@@ -100,7 +97,7 @@ test('a link opens its box while another box is open', async () => {
 test('a link leaves an unsaved form in place below the box', async () => {
   const otherBox = await account.createBox({ name: 'Tools' });
   await launchApp({ account, launchUrl: otherBox.qrPayload });
-  fireEvent.press(await screen.findByRole('button', { name: 'Edit' }));
+  await pressButton('Edit');
   fireEvent.changeText(await screen.findByDisplayValue('Tools'), 'Garden tools');
 
   await openLink(box.qrPayload);

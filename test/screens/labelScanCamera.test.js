@@ -1,5 +1,5 @@
 // The Scan tab's camera: the choice among codes, repeats, the life cycle, the torch and zoom.
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -13,18 +13,20 @@ import {
   EMPTY_BOUNDS,
   getPictureCount,
 } from '../mocks/expo-camera';
-import { getPathname, setUpBackend } from '../support/renderApp';
-import { emitFrames, expectBoxDetail, renderScanTab, setAppState } from '../support/scanning';
+import { expectBoxDetail } from '../support/boxSteps';
+import { pressButton, pressTab } from '../support/controlSteps';
+import { emitFrames, renderScanTab, setAppState } from '../support/labelScanSteps';
+import { getPathname, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const EDGE_BOUNDS = createBounds({ y: -300 });
 const backend = setUpBackend();
 
 const getCameraProps = () => screen.getByTestId('camera-view').props;
-const pressTab = (name) => act(async () => fireEvent.press(screen.getByRole('tab', { name })));
 
 async function goBackToScanTab() {
   fireEvent.press(screen.getByRole('button', { name: 'Back' }));
-  await waitFor(() => expect(getPathname()).toBe('/scan'));
+  await waitForPathname('/scan');
 }
 
 async function scanAndGoBack(box) {
@@ -129,14 +131,14 @@ describe('one label opens once', () => {
     const { toolsBox } = await renderScanTab(backend);
     await scanAndGoBack(toolsBox);
     await emitFrame([{ data: toolsBox.qrPayload }]);
-    fireEvent.press(await screen.findByRole('button', { name: 'Open #2 Tools' }));
+    await pressButton('Open #2 Tools');
     await expectBoxDetail(toolsBox);
   });
 
   test('a label that was opened by a press does not open again on return', async () => {
     const { toolsBox } = await renderScanTab(backend);
     await emitCode(toolsBox.qrPayload, EDGE_BOUNDS);
-    fireEvent.press(await screen.findByRole('button', { name: 'Open #2 Tools' }));
+    await pressButton('Open #2 Tools');
     await expectBoxDetail(toolsBox);
     await goBackToScanTab();
     await emitFrames([{ data: toolsBox.qrPayload }], 10);
@@ -196,7 +198,7 @@ describe('the camera', () => {
   test('restarts on Retry after a mount error', async () => {
     const { toolsBox } = await renderScanTab(backend);
     fireEvent(screen.getByTestId('camera-view'), 'mountError', { message: 'Camera could not be started' });
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
     await emitCode(toolsBox.qrPayload);
     await expectBoxDetail(toolsBox);
   });

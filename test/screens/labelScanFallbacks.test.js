@@ -5,9 +5,12 @@ import sharp from 'sharp';
 
 import { emitCode, setCameraPermission } from '../mocks/expo-camera';
 import { queueImages } from '../mocks/expo-image-picker';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { expectBoxDetail } from '../support/boxSteps';
+import { emitFrames, renderScanTab, setAppState } from '../support/labelScanSteps';
+import { getPathname, renderApp } from '../support/renderApp';
 import { renderCodeImage } from '../support/renderCodeImage';
-import { emitFrames, expectBoxDetail, renderScanTab, setAppState } from '../support/scanning';
+import { setUpBackend } from '../support/setUpBackend';
+import { waitForPromise } from '../support/waitForPromise';
 
 const backend = setUpBackend();
 
@@ -17,8 +20,8 @@ function submitBoxNumber(text) {
   fireEvent.press(screen.getByRole('button', { name: 'Open box' }));
 }
 
-function pickPhoto(buffer) {
-  queueImages({ buffer });
+async function pickLabelPhoto(bufferPromise) {
+  queueImages({ buffer: await waitForPromise(bufferPromise) });
   fireEvent.press(screen.getByRole('button', { name: 'Pick a photo of the label' }));
 }
 
@@ -70,11 +73,13 @@ describe('a typed number', () => {
 describe('a picked photo', () => {
   test('opens the label nearest its center, with any EXIF orientation', async () => {
     const { clothesBox, toolsBox } = await renderScanTab(backend);
-    const photo = await renderCodeImage([
-      { data: clothesBox.qrPayload, x: 240, y: -280 },
-      { data: toolsBox.qrPayload, y: 40 },
-    ]);
-    pickPhoto(await sharp(photo).withMetadata({ orientation: 6 }).toBuffer());
+    const photo = await waitForPromise(
+      renderCodeImage([
+        { data: clothesBox.qrPayload, x: 240, y: -280 },
+        { data: toolsBox.qrPayload, y: 40 },
+      ]),
+    );
+    await pickLabelPhoto(sharp(photo).withMetadata({ orientation: 6 }).toBuffer());
     await expectBoxDetail(toolsBox);
   });
 
@@ -84,7 +89,7 @@ describe('a picked photo', () => {
     ["Couldn't read that photo", () => Buffer.from('plain text')],
   ])('can show "%s"', async (message, createPhoto) => {
     await renderScanTab(backend);
-    pickPhoto(await createPhoto());
+    await pickLabelPhoto(createPhoto());
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 });
@@ -122,7 +127,7 @@ describe('with the camera denied', () => {
 
   test('a picked photo opens its box', async () => {
     const { toolsBox } = await renderScanTab(backend);
-    pickPhoto(await renderCodeImage([{ data: toolsBox.qrPayload }]));
+    await pickLabelPhoto(renderCodeImage([{ data: toolsBox.qrPayload }]));
     await expectBoxDetail(toolsBox);
   });
 });

@@ -9,8 +9,11 @@ import { TOAST_DURATION_MS } from '../../constants/Motion';
 import { formatQrPayload } from '../../domain/qrPayload';
 import { runSyncCycle, saveBox, selectBoxById, trashBox } from '../../store';
 import { emitCode } from '../mocks/expo-camera';
-import { getPathname, setUpBackend } from '../support/renderApp';
-import { emitFrames, expectBoxDetail, renderScanTab } from '../support/scanning';
+import { expectBoxDetail } from '../support/boxSteps';
+import { pressTab } from '../support/controlSteps';
+import { emitFrames, renderScanTab } from '../support/labelScanSteps';
+import { getPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -54,7 +57,14 @@ describe('with fake timers', () => {
 
   afterEach(() => jest.useRealTimers());
 
-  test('a hit locks the frame', async () => {
+  test('acceptance check 2: Box detail is open within 2 s of simulated time', async () => {
+    await emitCode(clothesBox.qrPayload);
+    await advanceTime(2000);
+
+    expect(screen.getByRole('heading', { name: clothesBox.name })).toBeOnTheScreen();
+  });
+
+  test('a scanned label locks the frame', async () => {
     await emitCode(clothesBox.qrPayload);
     await advanceTime(1);
     expect(screen.getByTestId('scan-lock', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -77,11 +87,19 @@ describe('with fake timers', () => {
   });
 });
 
-test('a hit plays a haptic and is announced', async () => {
+test('a scanned label plays one success haptic', async () => {
   const { clothesBox } = await renderScanTab(backend);
   await emitCode(clothesBox.qrPayload);
   await expectBoxDetail(clothesBox);
   expect(notificationAsync.mock.calls).toEqual([['success']]);
+});
+
+test('an opened box is announced to the screen reader', async () => {
+  const { clothesBox } = await renderScanTab(backend);
+
+  await emitCode(clothesBox.qrPayload);
+  await expectBoxDetail(clothesBox);
+
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Opened box 1, Winter clothes');
 });
 
@@ -125,8 +143,8 @@ describe('while every request hangs', () => {
 
   test('search finds an item', async () => {
     await renderWithHungServer();
-    fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
-    fireEvent.changeText(await screen.findByPlaceholderText(/./), 'scarf');
+    await pressTab('Search');
+    fireEvent.changeText(await screen.findByLabelText('Search all your boxes'), 'scarf');
     expect(await screen.findByText(/Winter clothes/)).toBeOnTheScreen();
   });
 
@@ -196,9 +214,9 @@ test('a lookup that finishes after the user leaves the tab opens nothing', async
   const box = await account.createBox({ name: 'Books' });
   await emitCode(box.qrPayload);
   await screen.findByText('Looking up this box…');
-  fireEvent.press(screen.getByRole('tab', { name: 'Search' }));
+  await pressTab('Search');
 
-  await act(() => backend.setFaults([]));
+  await backend.setFaults([]);
   await act(() => store.dispatch(runSyncCycle()));
   await waitFor(() => expect(selectBoxById(store.getState(), box.id)).toBeDefined());
   expect(getPathname()).toBe('/search');

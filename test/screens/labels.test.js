@@ -4,7 +4,9 @@ import { router } from 'expo-router';
 
 import { cancelNextPrint, failNextRender, getPrintJobs } from '../mocks/expo-print';
 import { getSharedFiles } from '../mocks/expo-sharing';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { pressLabel } from '../support/controlSteps';
+import { getPathname, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const FAILURE_MESSAGE = "Couldn't print or share the labels. Try again.";
 
@@ -14,12 +16,12 @@ const boxes = [];
 
 beforeAll(async () => {
   account = await backend.createAccount();
-  for (const name of ['Books', 'Coats', 'Toys', 'Tools', 'Dishes', 'Junk'])
+  for (const name of ['Books', 'Coats', 'Toys', 'Tools', 'Dishes', 'Junk']) {
     boxes.push(await account.createBox({ name }));
+  }
   await account.request('POST', `/boxes/${boxes[5].id}/trash`);
 });
 
-const pressLabel = (label) => fireEvent.press(screen.getByLabelText(label));
 const renderSelection = () => renderApp({ backend, account, initialUrl: '/labels' });
 const renderPreview = () => renderApp({ backend, account, initialUrl: `/labels?boxId=${boxes[2].id}` });
 
@@ -167,7 +169,7 @@ test('a PDF that cannot be written is reported, and printing can be repeated', a
   expect(getPrintedText(await printLabels())).toBe('#3 Toys');
 });
 
-test('an account with no boxes is led to adding one', async () => {
+test('an account with no boxes is offered the new box form', async () => {
   await renderApp({ backend, account: await backend.createAccount(), initialUrl: '/labels' });
   pressLabel('Add a box');
 

@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import { pressDialogText, pressText } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { pressDialogText, pressText } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const FILE_SIZE_BYTES = 100 * 1024;
 const FIRST_DOWNLOAD_SUCCEEDS = { mode: 'latency', latencyMs: 0, pathPrefix: '/attachments', count: 1 };

@@ -1,7 +1,9 @@
 // The Organize screen.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -15,7 +17,6 @@ beforeEach(async () => {
   await renderApp({ backend, account, initialUrl: '/organize' });
 });
 
-const pressButton = (label) => fireEvent.press(screen.getByLabelText(label));
 const typeName = (name) => fireEvent.changeText(screen.getByLabelText('Name'), name);
 
 function waitForServerTerms(collection, expectedTerms) {
@@ -23,27 +24,27 @@ function waitForServerTerms(collection, expectedTerms) {
 }
 
 test('adds a category with a trimmed name', async () => {
-  pressButton('New category');
+  pressLabel('New category');
   typeName('  Kitchen ');
-  pressButton('Add');
+  pressLabel('Add');
   expect(await screen.findByLabelText('Edit Kitchen')).toBeVisible();
   await waitForServerTerms('categories', [{ name: 'Kitchen' }]);
 });
 
 test('adds a tag in the selected color', async () => {
-  pressButton('New tag');
+  pressLabel('New tag');
   typeName('Fragile');
-  pressButton('Green');
-  pressButton('Add');
+  pressLabel('Green');
+  pressLabel('Add');
   await waitForServerTerms('tags', [{ name: 'Fragile', color: '#4CAF50' }]);
 });
 
 test('a renamed location shows on its box', async () => {
-  pressButton('Edit Attic');
+  pressLabel('Edit Attic');
   typeName('Loft');
-  pressButton('Save');
+  pressLabel('Save');
   await screen.findByLabelText('Edit Loft');
-  pressButton('Back');
+  pressLabel('Back');
   expect(await screen.findByLabelText('Books, #1, Loft, 0 items')).toBeVisible();
 });
 
@@ -53,24 +54,24 @@ test.each([
   ['New location', ' garage', 'Add', 'That name is already in use.'],
   ['Edit Attic', 'GARAGE', 'Save', 'That name is already in use.'],
 ])('"%s" rejects the name "%s"', async (openLabel, name, submitLabel, expectedMessage) => {
-  pressButton(openLabel);
+  pressLabel(openLabel);
   typeName(name);
-  pressButton(submitLabel);
+  pressLabel(submitLabel);
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });
 
 test('a press outside the dialog keeps the typed name', () => {
-  pressButton('New tag');
+  pressLabel('New tag');
   typeName('Fragile');
   fireEvent.press(screen.getByTestId('dialog-scrim', { includeHiddenElements: true }));
-  pressButton('New tag');
+  pressLabel('New tag');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fragile');
 });
 
 test('deleting a location clears it from its boxes', async () => {
-  pressButton('Delete Attic');
+  pressLabel('Delete Attic');
   expect(screen.getByText(/cleared from 1 box/)).toBeVisible();
-  pressButton('Delete');
+  pressLabel('Delete');
   await waitForServerTerms('locations', [{ name: 'Garage' }]);
   expect(await account.getBox(box.id)).toMatchObject({ status: 'active', locationId: null });
 });

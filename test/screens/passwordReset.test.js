@@ -1,9 +1,10 @@
 // Password reset by emailed code.
 import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressText, waitForMailedCode } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { waitForPathname } from '../support/scanSteps';
+import { waitForMailedCode } from '../support/accountSteps';
+import { fillFields, pressText } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const NEW_PASSWORD = 'a new password';
 

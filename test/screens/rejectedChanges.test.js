@@ -1,11 +1,12 @@
 // The list of changes that the server rejected.
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { runSyncCycle, saveBox } from '../../store';
-import { dispatchInAct, pressDialogText, pressText } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { pressDialogText, pressLabel, pressText } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const EMPTY_TITLE = 'Nothing left to sort out';
 
@@ -28,13 +29,11 @@ beforeEach(async () => {
   }));
   const { store } = await renderApp({ backend, account: editor });
 
-  await dispatchInAct(store, async (dispatch) => {
-    await backend.setFaults([{ mode: 'disconnect' }]);
-    await dispatch(saveBox({ boxId: box.id, addedItems }));
-    await owner.request('DELETE', `/boxes/${box.id}/shares/${share.id}`);
-    await backend.setFaults([]);
-    await dispatch(runSyncCycle());
-  });
+  await backend.setFaults([{ mode: 'disconnect' }]);
+  await act(() => store.dispatch(saveBox({ boxId: box.id, addedItems })));
+  await owner.request('DELETE', `/boxes/${box.id}/shares/${share.id}`);
+  await backend.setFaults([]);
+  await act(() => store.dispatch(runSyncCycle()));
   await pressText("2 changes couldn't sync");
 });
 
@@ -52,7 +51,7 @@ test('a 403 lists each change with its box and "You don\'t have access to this b
 test('Retry sends only that change', async () => {
   await owner.shareBox(box.id, editor.email, 'editor');
 
-  fireEvent.press(screen.getByLabelText('Retry: Add item “Saw”'));
+  pressLabel('Retry: Add item “Saw”');
 
   await waitFor(async () => expect(await fetchItemNames()).toEqual(['Saw']));
   expect(screen.getByText('Add item “Hammer”')).toBeOnTheScreen();
@@ -78,7 +77,7 @@ test('a retried change that is rejected again returns to the list', async () => 
 });
 
 test('Discard removes only that change', async () => {
-  fireEvent.press(screen.getByLabelText('Discard: Add item “Saw”'));
+  pressLabel('Discard: Add item “Saw”');
   await pressDialogText('Discard');
 
   await waitFor(() => expect(screen.queryByText('Add item “Saw”')).toBeNull());

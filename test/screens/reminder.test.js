@@ -6,8 +6,10 @@ import { updateBoxForm } from '../../store/boxFormThunks';
 import { setFields } from '../../utils/boxForm';
 import { selectDate } from '../mocks/datetimepicker';
 import { waitForMailedCode } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { saveBoxForm } from '../support/saveBoxForm';
+import { saveBoxForm } from '../support/boxSteps';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const STORED_REMINDER = { dueDate: '2099-03-14', note: 'Air the tent' };
 
@@ -54,7 +56,16 @@ test('a reminder for today is saved with its note', async () => {
   });
 });
 
-test('a new reminder starts on tomorrow, and a past day cannot be picked', async () => {
+test('a new reminder defaults to tomorrow', async () => {
+  const { store } = await renderEdit();
+
+  fireEvent.press(screen.getByText('Add reminder'));
+  await saveBoxForm(store);
+
+  expect(await getServerReminder()).toMatchObject({ dueDate: formatRelativeDate(1), note: null });
+});
+
+test('a past day cannot be picked', async () => {
   const { store } = await renderEdit();
   fireEvent.press(screen.getByText('Add reminder'));
   selectDate('Reminder date', addDays(new Date(), -1));
@@ -73,13 +84,13 @@ test('changing the date keeps the note', async () => {
   expect(await getServerReminder()).toMatchObject({ dueDate: '2099-12-24', note: 'Air the tent' });
 });
 
-test('a draft whose date has passed is not saved, and says why', async () => {
+test('a draft whose date has passed fails validation', async () => {
   const { store } = await renderEdit();
   const reminder = { dueDate: formatRelativeDate(-1), note: null };
   await act(() =>
     store.dispatch(updateBoxForm({ boxId: box.id, isNew: false }, (form) => setFields(form, { reminder }))),
   );
-  fireEvent.press(screen.getByLabelText('Save'));
+  pressLabel('Save');
 
   expect(await screen.findByText('Choose today or a later date.')).toBeOnTheScreen();
 });
@@ -124,7 +135,7 @@ test('an unverified address is verified before the reminder fields open', async 
 
   fireEvent.press(screen.getByText('Add reminder'));
   expect(screen.queryByLabelText('Reminder date')).toBeNull();
-  fireEvent.changeText(screen.getByLabelText(/digit code|^Code$/), code);
+  fireEvent.changeText(screen.getByLabelText('6-digit code'), code);
   fireEvent.press(screen.getByText('Confirm email'));
 
   expect(await screen.findByLabelText('Reminder date')).toBeOnTheScreen();

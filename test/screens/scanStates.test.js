@@ -5,8 +5,11 @@ import { Linking } from 'react-native';
 import { runSyncCycle, selectDrafts } from '../../store';
 import { File } from '../mocks/expo-file-system';
 import { launchCameraAsync, queueImages, setCameraAllowed } from '../mocks/expo-image-picker';
-import { getPathname, setUpBackend } from '../support/renderApp';
-import { openBox, pickPhoto, pressButton, SCAN_LABEL, scanBox, waitForServerBox } from '../support/scanSteps';
+import { openBox, waitForServerBox } from '../support/boxSteps';
+import { pressButton } from '../support/controlSteps';
+import { getPathname } from '../support/renderApp';
+import { pickPhoto, SCAN_LABEL, scanBox } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 import { HAMMER } from '../support/suggestions';
 
 const backend = setUpBackend();
@@ -25,9 +28,14 @@ test.each([
   expect(await screen.findByRole('checkbox', { name: 'Hammer' })).toBeChecked();
 });
 
-test('an empty result shows "Nothing found", and the photo can still be kept', async () => {
-  const { account } = await scanBox(backend, []);
+test('an empty result shows "Nothing found"', async () => {
+  await scanBox(backend, []);
+
   expect(screen.getByText('Nothing found')).toBeOnTheScreen();
+});
+
+test('the photo of an empty result can be kept', async () => {
+  const { account } = await scanBox(backend, []);
 
   await pressButton('Add the photo only');
 

@@ -2,7 +2,8 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 

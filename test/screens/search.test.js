@@ -1,8 +1,9 @@
 // The Search tab and a location's box list.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { getCardNames } from '../support/boxCards';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { getCardNames } from '../support/boxCardSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -42,8 +43,9 @@ test('groups results as Boxes, Items and Locations', () => {
 
 test("an item shows its box's number, location and name", () => {
   typeQuery('garland');
-  for (const text of ['#1', 'Garland', '× 6', 'Garage · Garden'])
+  for (const text of ['#1', 'Garland', '× 6', 'Garage · Garden']) {
     expect(screen.getByText(text)).toBeVisible();
+  }
 });
 
 test('a box counts its item rows, not their quantities', () => {
@@ -59,7 +61,7 @@ test('a box that matches through its notes shows them', () => {
 test('an item opens its box', async () => {
   typeQuery('trowel');
   fireEvent.press(screen.getByText('Trowel'));
-  await waitFor(() => expect(getPathname()).toBe(`/box/${gardenBox.id}`));
+  await waitForPathname(`/box/${gardenBox.id}`);
 });
 
 test('a location leads to its active boxes', async () => {

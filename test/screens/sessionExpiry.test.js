@@ -1,13 +1,14 @@
 // A 401 while the device holds a box that has not been sent.
 import { randomUUID } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { runSyncCycle, saveBox } from '../../store';
-import { dispatchInAct, pressText, submitSignIn } from '../support/accountSteps';
+import { submitSignIn } from '../support/accountSteps';
 import { createAccountClient } from '../support/backend/createAccountClient';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { waitForPathname } from '../support/scanSteps';
+import { pressText } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -16,12 +17,12 @@ beforeEach(async () => {
   account = await backend.createAccount();
   const { store } = await renderApp({ backend, account, initialUrl: '/settings' });
   await backend.setFaults([{ mode: 'disconnect' }]);
-  await dispatchInAct(store, saveBox({ boxId: randomUUID(), isNew: true, fields: { name: 'Unsent box' } }));
-  await dispatchInAct(store, async (dispatch) => {
-    await backend.revokeSessions(account.email);
-    await backend.setFaults([]);
-    await dispatch(runSyncCycle());
-  });
+  await act(() =>
+    store.dispatch(saveBox({ boxId: randomUUID(), isNew: true, fields: { name: 'Unsent box' } })),
+  );
+  await backend.revokeSessions(account.email);
+  await backend.setFaults([]);
+  await act(() => store.dispatch(runSyncCycle()));
   await waitForPathname('/sign-in');
 });
 

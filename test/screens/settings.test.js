@@ -1,12 +1,14 @@
 // The Settings tab: the account, its links and the pending changes.
 import { randomUUID } from 'node:crypto';
 
-import { fireEvent, screen } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen } from '@testing-library/react-native';
 
 import { runSyncCycle, saveBox } from '../../store';
-import { dispatchInAct, fillFields, pressText } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { addFormItem, waitForPathname } from '../support/scanSteps';
+import { addFormItem } from '../support/boxSteps';
+import { fillFields, pressLabel, pressText } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 
@@ -16,10 +18,16 @@ async function renderSettings(accountOptions) {
   return { account, store };
 }
 
+async function setAirplaneMode(isEnabled) {
+  await backend.setFaults(isEnabled ? [{ mode: 'disconnect' }] : []);
+  const [emitNetworkState] = NetInfo.addEventListener.mock.lastCall;
+  await act(async () => emitNetworkState({ isConnected: !isEnabled }));
+}
+
 test('acceptance check 7: a box created offline is pending, and reaches a second device after reconnecting', async () => {
   const account = await backend.createAccount();
   await renderApp({ backend, account });
-  await backend.setFaults([{ mode: 'disconnect' }]);
+  await setAirplaneMode(true);
 
   await pressText('Add your first box');
   fillFields({ Name: 'Camping' });
@@ -27,13 +35,13 @@ test('acceptance check 7: a box created offline is pending, and reaches a second
   await addFormItem('Stove');
   await pressText('Save');
   await screen.findByTestId('box-detail');
-  fireEvent.press(screen.getByLabelText('Back'));
+  pressLabel('Back');
   await pressText('Settings');
 
   expect(await screen.findByText('3 pending changes')).toBeOnTheScreen();
   expect(await account.getBoxes()).toEqual([]);
 
-  await backend.setFaults([]);
+  await setAirplaneMode(false);
 
   await screen.findByText('No pending changes');
   expect(await account.getBoxes()).toMatchObject([
@@ -93,13 +101,13 @@ describe('a box whose number another device has taken', () => {
 
   beforeEach(async () => {
     const { account, store } = await renderSettings();
-    await dispatchInAct(store, async (dispatch) => {
-      await backend.setFaults([{ mode: 'disconnect' }]);
-      await dispatch(saveBox({ boxId: randomUUID(), isNew: true, fields: { name: 'Camping' } }));
-      await account.createBox({ name: 'Dishes' });
-      await backend.setFaults([]);
-      await dispatch(runSyncCycle());
-    });
+    await backend.setFaults([{ mode: 'disconnect' }]);
+    await act(() =>
+      store.dispatch(saveBox({ boxId: randomUUID(), isNew: true, fields: { name: 'Camping' } })),
+    );
+    await account.createBox({ name: 'Dishes' });
+    await backend.setFaults([]);
+    await act(() => store.dispatch(runSyncCycle()));
     await screen.findByText(NOTICE_TITLE);
   });
 

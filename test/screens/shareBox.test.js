@@ -1,12 +1,13 @@
 // The Share box screen.
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { runSyncCycle, saveBox } from '../../store';
-import { dispatchInAct, fillFields, pressDialogText, pressText } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { fillFields, pressDialogText, pressLabel, pressText } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let owner;
@@ -53,7 +54,7 @@ describe('an invitation', () => {
     await owner.shareBox(otherBox.id, member.email, 'editor');
     await renderShareScreen();
 
-    fireEvent.press(screen.getByLabelText(`Invite ${member.email}`));
+    pressLabel(`Invite ${member.email}`);
 
     await screen.findByText('Added as a viewer');
     expect(await member.getBox(box.id)).toMatchObject({ role: 'viewer' });
@@ -63,9 +64,9 @@ describe('an invitation', () => {
     const boxId = randomUUID();
     const { store } = await renderApp({ backend, account: owner });
     await backend.setFaults([{ mode: 'disconnect' }]);
-    await dispatchInAct(store, saveBox({ boxId, isNew: true, fields: { name: 'Camping' } }));
+    await act(() => store.dispatch(saveBox({ boxId, isNew: true, fields: { name: 'Camping' } })));
     act(() => router.navigate(`/box/${boxId}/share`));
-    await dispatchInAct(store, runSyncCycle());
+    await act(() => store.dispatch(runSyncCycle()));
     await backend.setFaults([]);
 
     await submitInvitation(member.email);
@@ -153,7 +154,7 @@ describe('a member', () => {
   });
 });
 
-test('a user without access is told so', async () => {
+test('a user without access gets the no-access message', async () => {
   await renderShareScreen(member);
 
   expect(screen.getByText("You don't have access to this box")).toBeOnTheScreen();

@@ -1,9 +1,10 @@
 // Sign-in and sign-up with an email address and a password.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillFields, pressText, submitSignIn, submitSignUp } from '../support/accountSteps';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import { waitForPathname } from '../support/scanSteps';
+import { submitSignIn, submitSignUp } from '../support/accountSteps';
+import { fillFields, pressLabel, pressText } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -86,7 +87,7 @@ test('the autofill hint of the password follows the mode', async () => {
 test('the toggle reveals the password', () => {
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
 
-  fireEvent.press(screen.getByLabelText('Show password'));
+  pressLabel('Show password');
 
   expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
 });

@@ -1,11 +1,12 @@
 // Sign-out and account deletion on the Settings tab.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { runSyncCycle, saveBox, saveDraft } from '../../store';
-import { dispatchInAct, pressDialogText, pressText, submitSignIn } from '../support/accountSteps';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
-import { waitForPathname } from '../support/scanSteps';
+import { submitSignIn } from '../support/accountSteps';
+import { pressDialogText, pressText } from '../support/controlSteps';
+import { getPathname, renderApp, waitForPathname } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -18,12 +19,10 @@ beforeEach(async () => {
   ({ store } = await renderApp({ backend, account, initialUrl: '/settings' }));
 });
 
-function saveNotesDuringFault(fault, notes = 'Fragile') {
-  return dispatchInAct(store, async (dispatch) => {
-    await backend.setFaults([fault]);
-    await dispatch(saveBox({ boxId: box.id, fields: { notes } }));
-    await dispatch(runSyncCycle());
-  });
+async function saveNotesDuringFault(fault, notes = 'Fragile') {
+  await backend.setFaults([fault]);
+  await act(() => store.dispatch(saveBox({ boxId: box.id, fields: { notes } })));
+  await act(() => store.dispatch(runSyncCycle()));
 }
 
 async function readDeviceStorage() {
@@ -41,7 +40,7 @@ describe('sign-out', () => {
     await waitFor(async () => expect(await readDeviceStorage()).not.toContain('Dishes'));
   });
 
-  test('sends the pending changes before it asks', async () => {
+  test('sends the pending changes before the prompt', async () => {
     await saveNotesDuringFault({ mode: 'disconnect' });
     await backend.setFaults([]);
 
@@ -54,7 +53,7 @@ describe('sign-out', () => {
   test('counts the pending changes, rejected changes and drafts that would be lost', async () => {
     await saveNotesDuringFault({ mode: 'status', status: 403, method: 'PATCH' }, 'Rejected');
     await saveNotesDuringFault({ mode: 'disconnect' });
-    await dispatchInAct(store, saveDraft('example', { data: {} }));
+    await act(() => store.dispatch(saveDraft('example', { data: {} })));
 
     await pressText('Sign out');
 
@@ -63,9 +62,9 @@ describe('sign-out', () => {
     ).toBeOnTheScreen();
   });
 
-  test('asks without waiting for a request that hangs', async () => {
+  test('prompts without waiting for a request that hangs', async () => {
     await backend.setFaults([{ mode: 'hang' }]);
-    await dispatchInAct(store, saveBox({ boxId: box.id, fields: { notes: 'Fragile' } }));
+    await act(() => store.dispatch(saveBox({ boxId: box.id, fields: { notes: 'Fragile' } })));
 
     await pressText('Sign out');
 

@@ -4,19 +4,12 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 
 import { selectBoxById } from '../../store';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import {
-  addFormItem,
-  createBlankImage,
-  openBox,
-  pickPhoto,
-  pressButton,
-  pressCheckbox,
-  SCAN_LABEL,
-  scanBox,
-  waitForPathname,
-  waitForServerBox,
-} from '../support/scanSteps';
+import { createBlankJpeg } from '../support/blankImages';
+import { addFormItem, openBox, waitForServerBox } from '../support/boxSteps';
+import { pressButton, pressCheckbox } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { pickPhoto, SCAN_LABEL, scanBox } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 import { createSuggestion, HAMMER, KETTLE, MUGS } from '../support/suggestions';
 
 const backend = setUpBackend();
@@ -76,7 +69,7 @@ test('the same mugs in a second photo stay one row with the larger count', async
   expect(screen.getByLabelText('Quantity of Mug')).toHaveDisplayValue('3');
 });
 
-test('one press adds up two layers of plates', async () => {
+test('one press sums two layers of plates', async () => {
   const { account } = await scanBox(backend, [createSuggestion('Plate', { quantity: 6 })]);
   await pickPhoto('Add another photo from library');
 
@@ -91,7 +84,7 @@ test('a saved box photo can be scanned later, and is not copied', async () => {
   const account = await backend.createAccount();
   const box = await account.createBox();
   const photoId = randomUUID();
-  const buffer = await createBlankImage().jpeg().toBuffer();
+  const buffer = await createBlankJpeg();
   await account.uploadFile('/photos', {
     id: photoId,
     boxId: box.id,

@@ -1,8 +1,10 @@
 // The link between a review's outlines and rows, and naming a point of the photo.
 import { screen, within } from '@testing-library/react-native';
 
-import { setUpBackend } from '../support/renderApp';
-import { pressButton, pressPhoto, scanBox, typeLastItemName, waitForServerBox } from '../support/scanSteps';
+import { typeLastItemName, waitForServerBox } from '../support/boxSteps';
+import { pressButton } from '../support/controlSteps';
+import { pressPhoto, scanBox } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 import { BLANKET, createSuggestion, HAMMER, KETTLE, MUGS } from '../support/suggestions';
 
 const backend = setUpBackend();

@@ -5,17 +5,11 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { runSyncCycle, selectBoxById } from '../../store';
 import { emitCode } from '../mocks/expo-camera';
 import { launchCameraAsync } from '../mocks/expo-image-picker';
-import { renderApp, setUpBackend } from '../support/renderApp';
-import {
-  pickPhoto,
-  pressButton,
-  pressCheckbox,
-  SCAN_LABEL,
-  scanBox,
-  typeLastItemName,
-  waitForPathname,
-  waitForServerBox,
-} from '../support/scanSteps';
+import { typeLastItemName, waitForServerBox } from '../support/boxSteps';
+import { pressButton, pressCheckbox } from '../support/controlSteps';
+import { renderApp, waitForPathname } from '../support/renderApp';
+import { pickPhoto, SCAN_LABEL, scanBox } from '../support/reviewSteps';
+import { setUpBackend } from '../support/setUpBackend';
 import { BLANKET, createSuggestion, HAMMER, KETTLE, MUGS } from '../support/suggestions';
 
 const backend = setUpBackend();

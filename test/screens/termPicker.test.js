@@ -1,7 +1,9 @@
 // The category, location and tag pickers of Box edit.
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let owner;
@@ -10,18 +12,17 @@ beforeEach(async () => {
   owner = await backend.createAccount();
 });
 
-const pressControl = (label) => fireEvent.press(screen.getByLabelText(label));
 const openForm = (box, account = owner) => renderApp({ backend, account, initialUrl: `/box/${box.id}/edit` });
 
-async function saveAndExpect(box, expectedFields) {
-  pressControl('Save');
+async function saveAndExpectFields(box, expectedFields) {
+  pressLabel('Save');
   await waitFor(async () => expect(await owner.getBox(box.id)).toMatchObject(expectedFields));
 }
 
 async function createLocation(name) {
-  pressControl('New location');
+  pressLabel('New location');
   fireEvent.changeText(screen.getByPlaceholderText('Attic'), name);
-  pressControl('Add');
+  pressLabel('Add');
   await screen.findByRole('checkbox', { checked: true });
 }
 
@@ -36,14 +37,14 @@ test('creating a location with an existing name selects that location', async ()
   const box = await owner.createBox();
   await openForm(box);
   await createLocation(' shed ');
-  await saveAndExpect(box, { locationId });
+  await saveAndExpectFields(box, { locationId });
 });
 
 test('a second press clears the location', async () => {
   const box = await owner.createBox({ locationId: await owner.createTerm('locations', { name: 'Shed' }) });
   await openForm(box);
-  pressControl('Shed');
-  await saveAndExpect(box, { locationId: null });
+  pressLabel('Shed');
+  await saveAndExpectFields(box, { locationId: null });
 });
 
 test('several tags can be selected', async () => {
@@ -51,8 +52,8 @@ test('several tags can be selected', async () => {
   const heavyId = await owner.createTerm('tags', { name: 'Heavy' });
   const box = await owner.createBox({ tagIds: [fragileId] });
   await openForm(box);
-  pressControl('Heavy');
-  await saveAndExpect(box, { tagIds: [fragileId, heavyId] });
+  pressLabel('Heavy');
+  await saveAndExpectFields(box, { tagIds: [fragileId, heavyId] });
 });
 
 test('a collapsed list shows the selected term', async () => {
@@ -64,13 +65,21 @@ test('a collapsed list shows the selected term', async () => {
   expect(screen.getByLabelText('1 more')).toBeVisible();
 });
 
-test("an editor picks from the owner's terms and cannot create one", async () => {
-  const editor = await backend.createAccount();
-  await editor.createTerm('locations', { name: 'Cellar' });
-  await owner.createTerm('locations', { name: 'Shed' });
-  const box = await owner.createBox();
-  await owner.shareBox(box.id, editor.email, 'editor');
-  await openForm(box, editor);
-  expect(screen.getByRole('checkbox')).toHaveAccessibleName('Shed');
-  expect(screen.queryByLabelText('New location')).toBeNull();
+describe('an editor', () => {
+  beforeEach(async () => {
+    const editor = await backend.createAccount();
+    await editor.createTerm('locations', { name: 'Cellar' });
+    await owner.createTerm('locations', { name: 'Shed' });
+    const box = await owner.createBox();
+    await owner.shareBox(box.id, editor.email, 'editor');
+    await openForm(box, editor);
+  });
+
+  test("is offered only the owner's terms", () => {
+    expect(screen.getByRole('checkbox')).toHaveAccessibleName('Shed');
+  });
+
+  test('cannot create a term', () => {
+    expect(screen.queryByLabelText('New location')).toBeNull();
+  });
 });

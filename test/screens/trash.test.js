@@ -3,8 +3,10 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { selectPendingChangeCount } from '../../store';
-import { getBoxCard, getCardNames, swipeBoxCard } from '../support/boxCards';
-import { renderApp, setUpBackend } from '../support/renderApp';
+import { getBoxCard, getCardNames, swipeBoxCard } from '../support/boxCardSteps';
+import { pressLabel } from '../support/controlSteps';
+import { renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const backend = setUpBackend();
 let account;
@@ -33,7 +35,7 @@ test('acceptance check 5: a swiped box moves to Trash, and Restore returns it wi
   act(() => router.navigate('/trash'));
   fireEvent.press(await screen.findByLabelText('Restore Dishes'));
   await screen.findByText('Trash is empty');
-  fireEvent.press(screen.getByLabelText('Back'));
+  pressLabel('Back');
 
   await waitFor(() => expect(getBoxCard('Dishes')).toHaveTextContent(/2 items/));
   await waitFor(() => expect(selectPendingChangeCount(store.getState())).toBe(0));
@@ -49,16 +51,16 @@ test('shows the deletion date', async () => {
 
 test('a confirmed "Delete forever" removes the box from the server', async () => {
   await renderTrash('Books');
-  fireEvent.press(screen.getByLabelText('Delete forever: Books'));
-  fireEvent.press(screen.getByLabelText('Delete forever'));
+  pressLabel('Delete forever: Books');
+  pressLabel('Delete forever');
   await screen.findByText('Trash is empty');
   await waitFor(async () => expect(await account.getBoxes()).toEqual([]));
 });
 
 test('a canceled "Delete forever" keeps the box', async () => {
   await renderTrash('Books');
-  fireEvent.press(screen.getByLabelText('Delete forever: Books'));
-  fireEvent.press(screen.getByLabelText('Cancel'));
+  pressLabel('Delete forever: Books');
+  pressLabel('Cancel');
   await renderApp({ backend, initialUrl: '/trash' });
   expect(screen.getByText('Books')).toBeVisible();
 });

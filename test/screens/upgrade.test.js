@@ -3,8 +3,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeBilling } from '../../dev/createFakeBilling';
 import { unavailableBilling } from '../../services/billing';
-import { pressText } from '../support/accountSteps';
-import { getPathname, renderApp, setUpBackend } from '../support/renderApp';
+import { pressText } from '../support/controlSteps';
+import { getPathname, renderApp } from '../support/renderApp';
+import { setUpBackend } from '../support/setUpBackend';
 
 const PURCHASE_LABEL = 'Get Pro for $9.99';
 const ACTIVE_MESSAGE = 'You have Pro. Thank you!';
@@ -98,7 +99,7 @@ test('a purchase that never reached the server is completed by Restore', async (
   expect(await getIsProOnServer()).toBe(true);
 });
 
-test('Restore says when there is no earlier purchase', async () => {
+test('Restore reports that there is no earlier purchase', async () => {
   await renderUpgrade();
   await pressText('Restore purchases');
 
@@ -120,7 +121,7 @@ test('a Pro user is not offered the purchase', async () => {
   expect(screen.queryByText(/Get Pro/)).toBeNull();
 });
 
-test('a build with no store billing says so in place of the buttons', async () => {
+test('a build with no store billing shows an explanation instead of the buttons', async () => {
   await renderUpgrade(unavailableBilling);
 
   expect(await screen.findByText(/Purchases aren't available in this version/)).toBeOnTheScreen();

@@ -23,7 +23,7 @@ test.each([
   ['a lost connection', { mode: 'disconnect' }],
   ["a captive portal's page", { mode: 'status', status: 200 }],
   ["a proxy's error page", { mode: 'status', status: 502 }],
-])('%s is a network error', async (description, fault) => {
+])('%s is a network error', async (_description, fault) => {
   await backend.setFaults([fault]);
   await expect(apiClient.request({ url: '/health' })).rejects.toMatchObject({ code: 'network_error' });
 });

@@ -13,7 +13,7 @@ test.each([
   ['a home network without internet access', { isConnected: true, isInternetReachable: false }, true],
   ['an unknown network state', { isConnected: null }, true],
   ['airplane mode', { isConnected: false }, false],
-])('%s (%j) is reported as isConnected %s', (description, state, expectedIsConnected) => {
+])('%s (%j) is reported as isConnected %s', (_description, state, expectedIsConnected) => {
   const listener = jest.fn();
   createNetwork().subscribe(listener);
 

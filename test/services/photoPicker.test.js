@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import { pickLibraryImages } from '../../services/photoPicker';
 import { getLargestBitmapSide } from '../mocks/expo-image-manipulator';
 import { queueImages } from '../mocks/expo-image-picker';
-import { createBlankImage } from '../support/scanSteps';
+import { createBlankImage, createBlankJpeg } from '../support/blankImages';
 
 async function convertImage(asset) {
   queueImages(asset);
@@ -21,6 +21,23 @@ test('a HEIF photo becomes a JPEG', async () => {
   expect(await convertImage({ buffer, fileName: 'IMG_0001.HEIC' })).toMatchObject({ format: 'jpeg' });
 });
 
+test.each(['png', 'webp', 'gif'])('a transparent %s keeps its alpha channel', async (format) => {
+  const buffer = await createBlankImage().ensureAlpha(0).toFormat(format).toBuffer();
+
+  expect(await convertImage({ buffer, mimeType: `image/${format}` })).toMatchObject({
+    format: 'png',
+    hasAlpha: true,
+  });
+});
+
+test('a file of unknown media type that is not an image is reported as unsupported', async () => {
+  queueImages({ buffer: Buffer.from('plain text'), fileName: 'notes.txt', type: null });
+
+  const { errors } = await pickLibraryImages({ allowsMultipleSelection: false });
+
+  expect(errors).toMatchObject([{ code: 'unsupported_image' }]);
+});
+
 test.each([
   [12000, 9000, 1568, 1176],
   [1000, 4000, 392, 1568],
@@ -32,7 +49,7 @@ test.each([
 });
 
 test('a large photo is never held in memory at full size', async () => {
-  const buffer = await createBlankImage(4032, 3024).jpeg().toBuffer();
+  const buffer = await createBlankJpeg(4032, 3024);
 
   await convertImage({ buffer });
 

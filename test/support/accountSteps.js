@@ -1,28 +1,7 @@
 // Steps that the tests of the account screens share.
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-export function fillFields(textByLabel) {
-  for (const [label, text] of Object.entries(textByLabel))
-    fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function pressText(text) {
-  const element = await screen.findByText(text);
-  await act(async () => {
-    fireEvent.press(element);
-  });
-}
-
-export async function pressDialogText(text) {
-  const dialog = await screen.findByTestId('modal');
-  await act(async () => {
-    fireEvent.press(within(dialog).getByText(text));
-  });
-}
-
-export function dispatchInAct(store, thunk) {
-  return act(() => store.dispatch(thunk));
-}
+import { fillFields, pressText } from './controlSteps';
 
 export async function submitSignIn({ email, password }) {
   await screen.findByLabelText('Password');

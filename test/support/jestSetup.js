@@ -3,8 +3,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import '@testing-library/react-native/dont-cleanup-after-each';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 
+import Modal from '../mocks/Modal';
 import { NativeFormData, NativeXMLHttpRequest } from '../mocks/networking';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -14,7 +16,6 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-jest.mock('react-native/Libraries/Modal/Modal', () => require('../mocks/Modal'));
 jest.mock('@react-native-community/datetimepicker', () => require('../mocks/datetimepicker'));
 
 // Each test/mocks/expo-*.js replaces the package of the same name.
@@ -26,6 +27,7 @@ for (const packageName of mockedPackageNames) {
   jest.doMock(packageName, () => jest.requireActual(`../mocks/${packageName}`));
 }
 
+jest.spyOn(require('react-native'), 'Modal', 'get').mockReturnValue(Modal);
 globalThis.FormData = NativeFormData;
 globalThis.XMLHttpRequest = NativeXMLHttpRequest;
 
@@ -33,5 +35,8 @@ configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
   await AsyncStorage.clear();
-  for (const packageName of mockedPackageNames) jest.requireMock(packageName).reset?.();
+  for (const packageName of mockedPackageNames) jest.requireMock(packageName).resetMock?.();
 });
+
+// The automatic cleanup yields to the event loop first, during which the app would update outside act().
+afterEach(cleanupAsync);

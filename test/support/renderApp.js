@@ -1,5 +1,5 @@
 // Renders the whole app, with its real store and services, against a test backend.
-import { act, render } from '@testing-library/react-native';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { useEffect } from 'react';
@@ -8,7 +8,6 @@ import AppProviders from '../../components/AppProviders';
 import { createFakeBilling } from '../../dev/createFakeBilling';
 import { createServices } from '../../services/createServices';
 import { createStore, disposeStore, initializeStore, runSyncCycle, startSession } from '../../store';
-import { startBackend } from './startBackend';
 
 let runningApp = null;
 let currentPathname = null;
@@ -23,6 +22,10 @@ function PathnameObserver() {
 
 export function getPathname() {
   return currentPathname;
+}
+
+export function waitForPathname(pathname) {
+  return waitFor(() => expect(getPathname()).toBe(pathname));
 }
 
 /** Unmounts the running app and stops its store. Device storage and files are kept. */
@@ -64,18 +67,4 @@ export async function renderApp({
   // Flushes the promise that loads the fonts.
   await act(async () => {});
   return { store, services };
-}
-
-/** Starts one backend for the calling test file, and stops the app and clears the faults after each test. */
-export function setUpBackend() {
-  const backend = {};
-  beforeAll(async () => {
-    Object.assign(backend, await startBackend());
-  });
-  afterEach(async () => {
-    await stopApp();
-    await backend.setFaults([]);
-  });
-  afterAll(() => backend.close());
-  return backend;
 }

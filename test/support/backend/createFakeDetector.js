@@ -1,4 +1,4 @@
-// A detector that answers with canned suggestions.
+// A detector that returns fixed suggestions.
 import { DetectionError } from '../../../server/detection/DetectionError.js';
 
 const DEFAULT_SUGGESTIONS = [

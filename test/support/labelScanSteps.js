@@ -1,11 +1,11 @@
 // Steps and assertions that the Scan tab's tests share.
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { emitFrame } from '../mocks/expo-camera';
-import { getPathname, renderApp } from './renderApp';
+import { renderApp } from './renderApp';
 
 const FRAME_INTERVAL_MS = 33;
 
@@ -27,11 +27,6 @@ export async function emitFrames(codes, frameCount = 30) {
     await emitFrame(codes);
     await act(() => delay(FRAME_INTERVAL_MS));
   }
-}
-
-export async function expectBoxDetail(box) {
-  await waitFor(() => expect(getPathname()).toBe(`/box/${box.id}`));
-  expect(await screen.findByRole('heading', { name: box.name })).toBeOnTheScreen();
 }
 
 /** Calls the AppState listeners that have not been removed. React Native's mock records them but emits nothing. */

@@ -45,7 +45,7 @@ export async function appendChanges(session, descriptions) {
   }));
   await session.storage.appendChanges(changes);
   session.dispatch(changesAppended(changes));
-  session.scheduler.requestCycle();
+  session.scheduler.requestCycleAfterWrite();
 }
 
 /** Appends the descriptions that `describeChanges(state)` returns. No other write runs between the two steps. */

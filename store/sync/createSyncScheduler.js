@@ -6,6 +6,8 @@ import { syncRecords } from './syncRecords.js';
 import { abortCanceledUpload, uploadPendingFiles } from './uploads.js';
 
 const POLL_INTERVAL_MS = 30_000;
+// Lets the screen draw a write before the cycle that pushes it starts.
+export const WRITE_DELAY_MS = 200;
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 60_000;
 
@@ -68,6 +70,7 @@ export function createSyncScheduler(session) {
   return {
     runCycle,
     requestCycle: () => scheduleCycle('requested', 0),
+    requestCycleAfterWrite: () => scheduleCycle('requested', WRITE_DELAY_MS),
     requestRetry: () => scheduleNextCycle(1),
   };
 }

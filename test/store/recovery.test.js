@@ -17,6 +17,7 @@ import {
   setFavorite,
   trashBox,
 } from '../../store/index.js';
+import { WRITE_DELAY_MS } from '../../store/sync/createSyncScheduler.js';
 import {
   addBox,
   createItem,
@@ -58,7 +59,7 @@ async function createBoxWithLostItem(context) {
 
 async function syncAfterRestore(device) {
   await device.runSync();
-  await device.clock.runTimers(0);
+  await device.clock.runTimers(WRITE_DELAY_MS);
 }
 
 test('a box that the restored server lacks is sent again whole', async (context) => {

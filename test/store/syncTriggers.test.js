@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { requestApi } from '../../store/index.js';
+import { WRITE_DELAY_MS } from '../../store/sync/createSyncScheduler.js';
 import { addBox, importPhoto, listBoxNames, setUpStoreTests } from './support/fixtures.js';
 
 const { backend, createUserWithDevice } = await setUpStoreTests();
@@ -11,12 +12,11 @@ const TRIGGERS = {
   'a start': (device) => device.restartApp(),
   'a return to the foreground': (device) => device.enterForeground(),
   'a reconnection': (device) => device.setConnected(true),
-  'a write': (device) => addBox(device, 'Local'),
 };
 
 async function collectRetryDelays(device, cycleCount) {
   const delays = [];
-  await device.clock.runTimers(0);
+  await device.clock.runTimers(WRITE_DELAY_MS);
   for (let index = 0; index < cycleCount; index += 1) {
     delays.push(...device.clock.getTimerDelays());
     await device.clock.runTimers();
@@ -35,6 +35,17 @@ for (const [triggerName, fireTrigger] of Object.entries(TRIGGERS)) {
     assert.ok(listBoxNames(device).includes('Remote'));
   });
 }
+
+test('a write starts a cycle after WRITE_DELAY_MS', async () => {
+  const { account, device } = await createUserWithDevice();
+  await addBox(device, 'Local');
+
+  await device.clock.runTimers(WRITE_DELAY_MS - 1);
+  assert.equal((await account.getBoxes()).length, 0);
+
+  await device.clock.runTimers(WRITE_DELAY_MS);
+  assert.equal((await account.getBoxes()).length, 1);
+});
 
 test('the timer starts a cycle even when the device reports no network', async () => {
   const { account, device } = await createUserWithDevice();

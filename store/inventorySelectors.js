@@ -53,7 +53,14 @@ const selectBoxesById = createSelector(
   replayBoxChanges,
 );
 
-export const selectBoxById = (state, boxId) => selectBoxesById(state)[boxId];
+/** `selectBoxById(state, boxId)` replays only that box, so its cost does not grow with the inventory. */
+export const selectBoxById = createSelector(
+  [selectServerBoxesById, selectChanges, selectAuthor, (state, boxId) => boxId],
+  (serverBoxesById, changes, author, boxId) =>
+    changes
+      .filter((change) => change.boxId === boxId)
+      .reduce((box, change) => applyBoxChangeMemoized(box, change, author), serverBoxesById[boxId]),
+);
 
 export const selectActiveBoxes = createSelector([selectBoxesById], (boxesById) =>
   Object.values(boxesById).filter((box) => box.status === 'active'),
@@ -85,10 +92,12 @@ export function selectHasProForBox(state, boxId) {
   return box && box.role !== 'owner' ? box.isOwnerPro : (selectUser(state)?.isPro ?? false);
 }
 
-export const selectRenumberedBoxes = createSelector(
-  [selectStoredRenumberedBoxes, selectBoxesById],
-  (entries, boxesById) => entries.filter(({ boxId }) => boxesById[boxId]?.status === 'active'),
-);
+/** Returns a new array on each call. */
+export function selectRenumberedBoxes(state) {
+  return selectStoredRenumberedBoxes(state).filter(
+    ({ boxId }) => selectBoxById(state, boxId)?.status === 'active',
+  );
+}
 
 /** The highest number that the user has given a box, counting deleted boxes and rejected creations. */
 export const selectHighestBoxNumber = createSelector(

@@ -1,7 +1,7 @@
 // The notices about an unverified address, rejected changes and renumbered boxes.
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { strings } from '../../locales';
 import { selectRejectedChanges, selectRenumberedBoxes, selectUser } from '../../store';
@@ -12,7 +12,7 @@ import RenumberedBoxNotice from './RenumberedBoxNotice';
 export default function AccountNotices({ style }) {
   const user = useSelector(selectUser);
   const rejectedCount = useSelector((state) => selectRejectedChanges(state).length);
-  const renumberedBoxes = useSelector(selectRenumberedBoxes);
+  const renumberedBoxes = useSelector(selectRenumberedBoxes, shallowEqual);
   const isUnverified = user?.isEmailVerified === false;
 
   if (!isUnverified && rejectedCount === 0 && renumberedBoxes.length === 0) return null;

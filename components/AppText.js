@@ -1,16 +1,11 @@
 // Text in a `variant` of the type scale and a `color` key of the palette.
+import { memo } from 'react';
 import { Text } from 'react-native';
 
 import { TYPE_SCALE } from '../constants/TypeScale';
 import { usePalette } from '../hooks/usePalette';
 
-export default function AppText({
-  variant = 'body',
-  color = 'text',
-  maxFontSizeMultiplier = 2,
-  style,
-  ...textProps
-}) {
+function AppText({ variant = 'body', color = 'text', maxFontSizeMultiplier = 2, style, ...textProps }) {
   const palette = usePalette();
   return (
     <Text
@@ -20,3 +15,5 @@ export default function AppText({
     />
   );
 }
+
+export default memo(AppText);

@@ -23,7 +23,9 @@ export default function ScanContentsButton({
   style,
 }) {
   const dispatch = useDispatch();
-  const box = useSelector((state) => selectFormBox(state, { boxId, isNew }));
+  const selectBox = (state) => selectFormBox(state, { boxId, isNew });
+  const isEditable = useSelector((state) => !getEditRestriction(selectBox(state)));
+  const photo = useSelector((state) => selectBox(state)?.photos.find(({ id }) => id === photoId));
   const hasReview = useSelector((state) => selectReview(state, boxId) !== undefined);
   const isOnline = useSelector(selectIsOnline);
   const { scan, scanFromLibrary, scanAdvice, resume, offlineAdvice } = strings.suggestions;
@@ -33,12 +35,11 @@ export default function ScanContentsButton({
     dispatch(runSyncCycle({ shouldAwaitUploads: false })),
   );
   const [scanSavedPhoto] = useAsyncAction(async () => {
-    const photo = box.photos.find(({ id }) => id === photoId);
     await dispatch(addReviewPhoto(boxId, { ...photo, isSaved: true }));
     showReview();
   });
 
-  if (getEditRestriction(box)) return null;
+  if (!isEditable) return null;
   if (hasReview && !photoId) {
     return <Button variant={variant} icon="sparkles" label={resume} onPress={showReview} style={style} />;
   }

@@ -15,7 +15,7 @@ import { strings } from '../../locales';
 import { updateBoxForm } from '../../store/boxFormThunks';
 import { addRecords, createBlankItem } from '../../utils/boxForm';
 
-export default function BoxActions({ box }) {
+export default function BoxActions({ boxId, role }) {
   const dispatch = useDispatch();
   const palette = usePalette();
   const { createId } = useServices();
@@ -23,19 +23,17 @@ export default function BoxActions({ box }) {
 
   const [openBlankItem] = useAsyncAction(async () => {
     const item = createBlankItem(createId());
-    await dispatch(
-      updateBoxForm({ boxId: box.id, isNew: false }, (form) => addRecords(form, 'items', [item])),
-    );
-    router.navigate(`/box/${box.id}/edit?focusedItemId=${item.id}`);
+    await dispatch(updateBoxForm({ boxId, isNew: false }, (form) => addRecords(form, 'items', [item])));
+    router.navigate(`/box/${boxId}/edit?focusedItemId=${item.id}`);
   });
-  const openLabels = () => router.navigate(`/labels?boxId=${box.id}`);
-  const openSharing = () => router.navigate(`/box/${box.id}/share`);
+  const openLabels = () => router.navigate(`/labels?boxId=${boxId}`);
+  const openSharing = () => router.navigate(`/box/${boxId}/share`);
 
   const actions = [
     { permission: 'edit', icon: 'add-circle-outline', label: addItems, onPress: openBlankItem },
     { permission: 'read', icon: 'print-outline', label: printLabel, onPress: openLabels },
     { permission: 'share', icon: 'people-outline', label: share, onPress: openSharing },
-  ].filter(({ permission }) => hasPermission(box.role, permission));
+  ].filter(({ permission }) => hasPermission(role, permission));
 
   return (
     <View style={styles.row}>

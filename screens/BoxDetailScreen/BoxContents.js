@@ -18,15 +18,15 @@ const INITIAL_ROW_COUNT = 15;
 // A longer list starts collapsed, so that the sections below it stay within reach.
 const COLLAPSED_ROW_COUNT = 50;
 
-function BoxContents({ box }) {
+function BoxContents({ boxId, role, items }) {
   const paddingBottom = GUTTER + useSafeAreaInsets().bottom;
   const [isExpanded, setIsExpanded] = useState(false);
   // False in the first render, so the items are drawn before the photos and the QR code.
   const shouldRenderSections = useDeferredValue(true, false);
-  const itemCount = box.items.length;
-  const items = isExpanded ? box.items : box.items.slice(0, COLLAPSED_ROW_COUNT);
+  const itemCount = items.length;
+  const listedItems = isExpanded ? items : items.slice(0, COLLAPSED_ROW_COUNT);
 
-  const lastIndex = items.length - 1;
+  const lastIndex = listedItems.length - 1;
   const renderItem = useCallback(
     ({ item, index }) => <ItemRow item={item} isFirst={index === 0} isLast={index === lastIndex} />,
     [lastIndex],
@@ -35,7 +35,7 @@ function BoxContents({ box }) {
   return (
     <FlatList
       testID="box-detail"
-      data={items}
+      data={listedItems}
       initialNumToRender={INITIAL_ROW_COUNT}
       renderItem={renderItem}
       strictMode
@@ -43,9 +43,9 @@ function BoxContents({ box }) {
       ListHeaderComponentStyle={styles.header}
       ListHeaderComponent={
         <>
-          <BoxSummary box={box} />
-          {itemCount === 0 && <EmptyContents box={box} />}
-          <BoxActions box={box} />
+          <BoxSummary boxId={boxId} />
+          {itemCount === 0 && <EmptyContents boxId={boxId} role={role} />}
+          <BoxActions boxId={boxId} role={role} />
           {itemCount > 0 && (
             <AppText role="heading" aria-level={2} variant="title" style={styles.itemCount}>
               {strings.common.formatItemCount(itemCount)}
@@ -56,21 +56,22 @@ function BoxContents({ box }) {
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         <>
-          {items.length < itemCount && (
+          {listedItems.length < itemCount && (
             <Button
               variant="secondary"
               label={strings.boxDetail.formatShowAll(itemCount)}
               onPress={() => setIsExpanded(true)}
             />
           )}
-          {itemCount > 0 && <ScanContentsButton boxId={box.id} variant="tinted" />}
-          {shouldRenderSections && <BoxSections box={box} />}
+          {itemCount > 0 && <ScanContentsButton boxId={boxId} variant="tinted" />}
+          {shouldRenderSections && <BoxSections boxId={boxId} />}
         </>
       }
     />
   );
 }
 
+// The summary and the sections select the box themselves, so a change to its other fields skips the list.
 export default memo(BoxContents);
 
 const styles = StyleSheet.create({

@@ -1,17 +1,22 @@
 // The sections below a box's items. An empty section is omitted.
+import { useSelector } from 'react-redux';
+
 import AppText from '../../components/AppText';
 import AttachmentList from '../../components/AttachmentList';
 import Card from '../../components/Card';
 import ReminderSummary from '../../components/ReminderSummary';
 import { strings } from '../../locales';
+import { selectBoxById } from '../../store';
 import BoxPhotos from './BoxPhotos';
 import BoxQrCode from './BoxQrCode';
 import BoxTerms from './BoxTerms';
 
-export default function BoxSections({ box }) {
+export default function BoxSections({ boxId }) {
+  const box = useSelector((state) => selectBoxById(state, boxId));
+
   return (
     <>
-      {box.photos.length > 0 && <BoxPhotos boxId={box.id} photos={box.photos} />}
+      {box.photos.length > 0 && <BoxPhotos boxId={boxId} photos={box.photos} />}
       <BoxTerms box={box} />
       {Boolean(box.notes) && (
         <Card title={strings.boxDetail.notes}>
@@ -25,10 +30,10 @@ export default function BoxSections({ box }) {
       )}
       {box.reminder && (
         <Card title={strings.boxDetail.reminder}>
-          <ReminderSummary boxId={box.id} reminder={box.reminder} />
+          <ReminderSummary boxId={boxId} reminder={box.reminder} />
         </Card>
       )}
-      <BoxQrCode boxId={box.id} />
+      <BoxQrCode boxId={boxId} />
     </>
   );
 }

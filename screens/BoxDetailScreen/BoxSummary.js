@@ -8,12 +8,13 @@ import Icon from '../../components/Icon';
 import { RADIUS } from '../../constants/Metrics';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
-import { selectTermById } from '../../store';
+import { selectBoxById, selectTermById } from '../../store';
 
 const LONG_NAME_LENGTH = 30;
 
-export default function BoxSummary({ box }) {
+export default function BoxSummary({ boxId }) {
   const palette = usePalette();
+  const box = useSelector((state) => selectBoxById(state, boxId));
   const location = useSelector((state) => selectTermById(state, box.locationId));
 
   return (

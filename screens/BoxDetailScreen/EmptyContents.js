@@ -8,7 +8,7 @@ import ScanContentsButton from '../../components/ScanContentsButton';
 import { hasPermission } from '../../domain/permissions';
 import { strings } from '../../locales';
 
-export default function EmptyContents({ box }) {
+export default function EmptyContents({ boxId, role }) {
   const { title, editableMessage, readOnlyMessage } = strings.boxDetail.empty;
   return (
     <Card>
@@ -17,9 +17,9 @@ export default function EmptyContents({ box }) {
         {title}
       </AppText>
       <AppText variant="secondary" color="mutedText" style={styles.message}>
-        {hasPermission(box.role, 'edit') ? editableMessage : readOnlyMessage}
+        {hasPermission(role, 'edit') ? editableMessage : readOnlyMessage}
       </AppText>
-      <ScanContentsButton boxId={box.id} variant="primary" />
+      <ScanContentsButton boxId={boxId} variant="primary" />
     </Card>
   );
 }

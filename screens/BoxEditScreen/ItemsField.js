@@ -1,6 +1,6 @@
 // The items of the box form, below the button that scans a photo for them.
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import AppText from '../../components/AppText';
@@ -13,7 +13,6 @@ import { strings } from '../../locales';
 import { addRecords, createBlankItem } from '../../utils/boxForm';
 import ItemRow from './ItemRow';
 
-const INITIAL_ROW_COUNT = 10;
 // Below this window width, in units of the font scale, a row's controls move under its name.
 const MIN_SINGLE_LINE_WIDTH = 290;
 
@@ -31,9 +30,6 @@ export default function ItemsField({
   const { width, fontScale } = useWindowDimensions();
   const { focusedItemId } = useLocalSearchParams();
   const [activeItemId, setActiveItemId] = useState(focusedItemId);
-  // False in the first render, so the screen opens before the rows below its bottom edge are drawn.
-  const shouldRenderAllRows = useDeferredValue(true, false);
-  const renderedItems = shouldRenderAllRows ? items : items.slice(0, INITIAL_ROW_COUNT);
 
   function addBlankItem() {
     const item = createBlankItem(createId());
@@ -46,7 +42,7 @@ export default function ItemsField({
       <AppText variant="label">{strings.boxEdit.items.title}</AppText>
       <ScanContentsButton boxId={boxId} isNew={isNew} destination="form" variant="tinted" />
       <View style={[styles.list, { backgroundColor: palette.card, borderColor: palette.border }]}>
-        {renderedItems.map((item, index) => (
+        {items.map((item, index) => (
           <ItemRow
             key={item.id}
             item={item}

@@ -19,12 +19,14 @@ function findMatchingItems({ boxes, textsByBox }, getTokens) {
     const tokens = getTokens(boxText);
     if (tokens.length === 0) continue;
 
-    const { stem } = tokens[0];
+    const { stem, singularPattern } = tokens[0];
+    const isStemSufficient = tokens.length === 1 && singularPattern === null;
     const spacedStem = ` ${stem}`;
-    // Hermes interprets this loop, so one built-in call rejects most items before any other function runs.
+    // Hermes interprets this loop, so one built-in call decides most items.
     for (let index = 0; index < itemTexts.length; index += 1) {
       const text = itemTexts[index];
-      if (!text.includes(stem) || !matchesAllTokens(text, tokens)) continue;
+      if (!text.includes(stem)) continue;
+      if (!isStemSufficient && !matchesAllTokens(text, tokens)) continue;
       const matches = text.startsWith(stem) || text.includes(spacedStem) ? prefixMatches : otherMatches;
       matches.push({ item: box.items[index], box });
     }

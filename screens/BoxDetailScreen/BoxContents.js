@@ -14,7 +14,7 @@ import BoxSummary from './BoxSummary';
 import EmptyContents from './EmptyContents';
 import ItemRow from './ItemRow';
 
-const INITIAL_ROW_COUNT = 15;
+const INITIAL_ROW_COUNT = 13;
 // A longer list starts collapsed, so that the sections below it stay within reach.
 const COLLAPSED_ROW_COUNT = 50;
 

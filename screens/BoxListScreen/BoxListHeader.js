@@ -1,5 +1,6 @@
 // The title of the Boxes tab, with the offline badge and the buttons to print labels and to add a box.
 import { router } from 'expo-router';
+import { memo } from 'react';
 
 import IconButton from '../../components/IconButton';
 import OfflineIndicator from '../../components/OfflineIndicator';
@@ -7,7 +8,7 @@ import TabHeader from '../../components/TabHeader';
 import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 
-export default function BoxListHeader({ hasBoxes }) {
+function BoxListHeader({ hasBoxes }) {
   const palette = usePalette();
 
   return (
@@ -34,3 +35,5 @@ export default function BoxListHeader({ hasBoxes }) {
     </TabHeader>
   );
 }
+
+export default memo(BoxListHeader);

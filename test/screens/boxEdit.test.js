@@ -81,6 +81,14 @@ test('a new box starts with the last location used', async () => {
   await waitForServerBox(account, { name: 'Tools', locationId: garageId });
 });
 
+test('a form longer than the screen shows every item and the fields below them', async () => {
+  const itemNames = Array.from({ length: 12 }, (_value, index) => `Item ${index}`);
+  await openEditForm({ items: itemNames.map((name) => ({ name })), notes: 'Top shelf' });
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Top shelf');
+  expect(getItemNames()).toEqual(itemNames);
+});
+
 test('saved items can be changed and removed', async () => {
   const { account } = await openEditForm({ items: [{ name: 'Mug', quantity: 6 }, { name: 'Kettle' }] });
 

@@ -1,7 +1,7 @@
 // The content, filter, sort and loading states of the Boxes tab.
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
-import { startSession } from '../../store';
+import { saveBox, startSession } from '../../store';
 import { getBoxCard, getCardNames } from '../support/boxCardSteps';
 import { pressLabel } from '../support/controlSteps';
 import { renderApp, waitForPathname } from '../support/renderApp';
@@ -166,4 +166,15 @@ test('"Print labels" opens Labels', async () => {
   await renderBoxes('Books');
   pressLabel('Print labels');
   await waitForPathname('/labels');
+});
+
+test('the list shows a change while another screen covers it', async () => {
+  const box = await account.createBox({ name: 'Books' });
+  const { store } = await renderBoxes();
+  fireEvent.press(getBoxCard('Books'));
+  await waitForPathname(`/box/${box.id}`);
+
+  await act(() => store.dispatch(saveBox({ boxId: box.id, fields: { name: 'Novels' } })));
+
+  expect(await screen.findByLabelText(/^Novels, #1/, { includeHiddenElements: true })).toBeOnTheScreen();
 });

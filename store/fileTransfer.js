@@ -3,6 +3,7 @@ import { ApiError } from '../services/ApiError.js';
 import { runWithSignals } from './concurrency.js';
 import { getStoredName, selectServerFilesById } from './files.js';
 
+// A photo that may have transparency is a PNG file. The server reads the format from the bytes, not from this type.
 export const PHOTO_MIME_TYPE = 'image/jpeg';
 
 function getDownloadUrl({ kind, id }) {

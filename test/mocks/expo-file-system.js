@@ -64,10 +64,6 @@ class FileSystemEntry {
     return path.basename(this.nativePath);
   }
 
-  get parentDirectory() {
-    return new Directory(this, '..');
-  }
-
   delete() {
     fs.rmSync(this.nativePath, { recursive: true });
   }
@@ -121,10 +117,6 @@ export class File extends FileSystemEntry {
     return pathToFileURL(this.nativePath).href;
   }
 
-  get extension() {
-    return path.extname(this.nativePath);
-  }
-
   get exists() {
     return getStats(this)?.isFile() ?? false;
   }
@@ -157,10 +149,6 @@ export class File extends FileSystemEntry {
 
   async arrayBuffer() {
     return this.bytesSync().buffer;
-  }
-
-  async text() {
-    return this.textSync();
   }
 }
 

@@ -20,7 +20,6 @@ import TextField from '../../components/TextField';
 jest.mock('../../components/Icon', () => () => null);
 
 const INSETS = { top: 59, bottom: 34, left: 0, right: 0 };
-const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 
 function renderInSafeArea(element) {
   render(<SafeAreaInsetsContext value={INSETS}>{element}</SafeAreaInsetsContext>);
@@ -70,16 +69,18 @@ describe('a text field', () => {
     expect(screen.getByLabelText('Notes')).toHaveStyle({ maxHeight: Dimensions.get('window').height * 0.2 });
   });
 
-  testOnAndroid("with autoFocus waits for its dialog's window", async () => {
-    renderInSafeArea(
-      <Dialog isVisible>
-        <TextField label="Name" autoFocus />
-      </Dialog>,
-    );
+  if (Platform.OS === 'android') {
+    test("with autoFocus waits for its dialog's window", async () => {
+      renderInSafeArea(
+        <Dialog isVisible>
+          <TextField label="Name" autoFocus />
+        </Dialog>,
+      );
 
-    expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
-    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
-  });
+      expect(screen.getByLabelText('Name')).toHaveProp('autoFocus', false);
+      await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
+    });
+  }
 });
 
 describe('a press outside a dialog', () => {

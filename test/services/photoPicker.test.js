@@ -1,4 +1,4 @@
-// The conversion of picked images to upright JPEG files of a limited size.
+// The conversion of picked images to upright files of a limited size.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 

@@ -33,10 +33,17 @@ globalThis.XMLHttpRequest = NativeXMLHttpRequest;
 
 configure({ asyncUtilTimeout: 15_000 });
 
+function resetMocks() {
+  for (const packageName of mockedPackageNames) jest.requireMock(packageName).resetMock?.();
+}
+
 beforeEach(async () => {
   await AsyncStorage.clear();
-  for (const packageName of mockedPackageNames) jest.requireMock(packageName).resetMock?.();
+  resetMocks();
 });
 
 // The automatic cleanup yields to the event loop first, during which the app would update outside act().
 afterEach(cleanupAsync);
+
+// Deletes the temporary files of the last test.
+afterAll(resetMocks);

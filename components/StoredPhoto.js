@@ -7,7 +7,7 @@ import { usePalette } from '../hooks/usePalette';
 import { strings } from '../locales';
 import Icon from './Icon';
 
-export default function StoredPhoto({ photoId, kind = 'thumbnail', contentFit = 'cover', style }) {
+export default function StoredPhoto({ photoId, kind = 'thumbnail', style }) {
   const palette = usePalette();
   const { uri, hasFailed } = useFileUri(kind, photoId);
 
@@ -24,7 +24,7 @@ export default function StoredPhoto({ photoId, kind = 'thumbnail', contentFit = 
           <Image
             testID={`photo-${photoId}`}
             source={uri}
-            contentFit={contentFit}
+            contentFit="cover"
             cachePolicy="memory"
             style={styles.image}
           />

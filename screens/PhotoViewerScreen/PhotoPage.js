@@ -5,12 +5,15 @@ import { ScrollView, StyleSheet } from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import Spinner from '../../components/Spinner';
 import { useFileUri } from '../../hooks/useFileUri';
+import { usePalette } from '../../hooks/usePalette';
 import { strings } from '../../locales';
 
 // ScrollView zooms on iOS only.
 const MAX_ZOOM_SCALE = 4;
 
 export default function PhotoPage({ photoId, label, size }) {
+  // On the black page of dark mode, a dark object in a transparent photo would be invisible.
+  const backgroundColor = usePalette().fieldFill;
   const photo = useFileUri('photo', photoId);
   const thumbnail = useFileUri('thumbnail', photoId);
   const uri = photo.uri ?? thumbnail.uri;
@@ -30,7 +33,7 @@ export default function PhotoPage({ photoId, label, size }) {
           source={uri}
           contentFit="contain"
           cachePolicy="memory"
-          style={styles.fill}
+          style={[styles.fill, { backgroundColor }]}
         />
       )}
       {!uri && !photo.hasFailed && <Spinner size="large" style={styles.fill} />}

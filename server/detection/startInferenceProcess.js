@@ -3,6 +3,7 @@ import { fork } from 'node:child_process';
 import { DetectionError } from './DetectionError.js';
 
 const DEFAULT_TIMEOUT_MS = 120_000;
+const MMAP_THRESHOLD_BYTES = 1024 * 1024;
 
 /**
  * Forks `modulePath` and resolves once it has loaded its models. The process takes one scan at a time.
@@ -15,6 +16,8 @@ export async function startInferenceProcess({
   scanTimeoutMs = DEFAULT_TIMEOUT_MS,
 }) {
   const child = fork(modulePath, args, {
+    // With a fixed threshold, glibc returns a large photo's decode buffers to the system after each scan.
+    env: { ...process.env, MALLOC_MMAP_THRESHOLD_: String(MMAP_THRESHOLD_BYTES) },
     execArgv: [],
     serialization: 'advanced',
     signal,

@@ -11,7 +11,7 @@ export function createSession(modelPath) {
   return InferenceSession.create(modelPath, {
     intraOpNumThreads: THREAD_COUNT,
     logSeverityLevel: 3,
-    // An idle session's spinning threads would take CPU from the other session and from the API.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Threads that kept spinning after a run would take CPU from the other session and from the API.
+    extra: { session: { force_spinning_stop: '1' } },
   });
 }

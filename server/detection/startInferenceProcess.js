@@ -1,5 +1,6 @@
 // The server's side of the inference child process. serveScans.js is the child's side.
 import { fork } from 'node:child_process';
+
 import { DetectionError } from './DetectionError.js';
 
 const DEFAULT_TIMEOUT_MS = 120_000;

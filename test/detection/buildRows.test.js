@@ -1,7 +1,9 @@
 // From synthetic detections to the rows of a scan result.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+
 import * as fc from 'fast-check';
+
 import { FULL_IMAGE_BOX } from '../../server/detection/pipeline/boxes.js';
 import { buildRows } from '../../server/detection/pipeline/buildRows.js';
 import { getCellBox, listQuantities } from './support/scanFixtures.js';

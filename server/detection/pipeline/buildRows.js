@@ -86,7 +86,7 @@ function groupByName(items) {
 export function buildRows(detections) {
   const allRows = groupByName(mergePairs(selectDistinctItems(detections)));
   const rows = allRows.slice(0, allRows.filter((row) => row.isLikely).length + MAX_UNLIKELY_ROWS);
-  // A crop's runners-up are often its neighbours, which have rows of their own.
+  // A crop's runners-up are often its neighbors, which have rows of their own.
   const isUnlisted = (name) => !rows.some((row) => row.name === name);
   return rows.map((row) => ({
     ...row,

@@ -10,7 +10,7 @@ const MAX_CROPS = 3;
 const FALLBACK_CROP_SIZE = 0.2;
 const FALLBACK_SCORE = 0.1;
 
-/** 1 at the centre of `box`, falling to 0 at its edges. People tap the middle of what they mean. */
+/** 1 at the center of `box`, falling to 0 at its edges. People tap the middle of what they mean. */
 function computeCentrality(box, point) {
   const computeAlongAxis = (fraction) => 4 * fraction * (1 - fraction);
   return computeAlongAxis((point.x - box.x) / box.width) * computeAlongAxis((point.y - box.y) / box.height);

@@ -19,7 +19,7 @@ export const PHOTO_TILES = [
   ...createGrid(3, 0.44).map(createTile),
 ];
 
-/** A box of `size` of each side, as close to centred on `point` as the image allows. */
+/** A box of `size` of each side, as close to centered on `point` as the image allows. */
 export function createBoxAround(point, size) {
   const getOffset = (center) => Math.min(Math.max(center - size / 2, 0), 1 - size);
   return { x: getOffset(point.x), y: getOffset(point.y), width: size, height: size };

@@ -7,7 +7,7 @@ export const MAX_JSON_BODY_BYTES = 100 * 1024;
 export const MAX_BUFFERED_BYTES = 128 * MEGABYTE;
 export const MAX_BUFFERED_BYTES_PER_USER = 64 * MEGABYTE;
 
-export const MAX_IMAGE_SIDE_PIXELS = 32_768;
+export const MAX_IMAGE_SIDE_PIXELS = 16_384;
 export const MAX_IMAGE_PIXELS = 120_000_000;
 // Progressive JPEG, interlaced PNG and WebP can need memory for every pixel while they are decoded.
 export const MAX_BUFFERED_IMAGE_PIXELS = 26_000_000;

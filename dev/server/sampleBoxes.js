@@ -126,7 +126,7 @@ export const SAMPLE_BOXES = [
     category: 'Tools',
     location: 'Basement',
     tags: [],
-    notes: 'The half-full can is the hallway colour.',
+    notes: 'The half-full can is the hallway color.',
     items: { Paintbrush: 5, 'Paint roller': 2, 'Masking tape': 3, 'Paint can': 2, 'Dust sheet': 1 },
     shapes: ['brush', 'bucket', 'tape', 'brush'],
   },

@@ -25,7 +25,7 @@ export default function DevWrapper({ children }) {
     <>
       {isFallbackDetectorActive && (
         <Text style={[styles.banner, { backgroundColor: palette.warningTint, color: palette.warningText }]}>
-          Stand-in detector: it names few things. Set MODEL_DIR for the real one.
+          Stand-in detector in use. Set MODEL_DIR for the real one.
         </Text>
       )}
       {children}

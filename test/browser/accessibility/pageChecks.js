@@ -28,7 +28,7 @@ function hideEmptyOverlays(page) {
   });
 }
 
-// axe also skips text on a gradient, so each gradient is replaced by its first colour.
+// axe also skips text on a gradient, so each gradient is replaced by its first color.
 function flattenGradients(page) {
   return page.evaluate(() => {
     for (const { style } of document.querySelectorAll('[style*=linear-gradient]')) {

@@ -2,11 +2,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
+import { containsPoint } from '../domain/boundingBoxes';
 import { strings } from '../locales';
 import { playLightHaptic } from '../services/hapticFeedback';
 import { fetchSuggestions } from '../store/reviewThunks';
 import { describeScanProblem } from '../utils/review/describeScanProblem';
-import { containsPoint, createRegionAround } from '../utils/review/regions';
+import { createRegionAround } from '../utils/review/regions';
 import { findRowByName, findRowForSameObject, mergePointResult } from '../utils/review/reviewState';
 import { useToast } from './useToast';
 

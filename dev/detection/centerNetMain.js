@@ -5,7 +5,7 @@ import '@tensorflow/tfjs-backend-wasm';
 import { loadGraphModelSync } from '@tensorflow/tfjs-converter';
 import tf from '@tensorflow/tfjs-core';
 
-import { containsPoint, FULL_IMAGE_BOX, intersectBoxes } from '../../server/detection/pipeline/boxes.js';
+import { containsPoint, FULL_IMAGE_BOX, intersectBoxes } from '../../domain/boundingBoxes.js';
 import { buildRows } from '../../server/detection/pipeline/buildRows.js';
 import { cropImage, decodeImage } from '../../server/detection/pipeline/images.js';
 import { serveScans } from '../../server/detection/serveScans.js';

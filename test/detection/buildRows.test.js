@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { FULL_IMAGE_BOX } from '../../server/detection/pipeline/boxes.js';
+import { FULL_IMAGE_BOX } from '../../domain/boundingBoxes.js';
 import { buildRows } from '../../server/detection/pipeline/buildRows.js';
 import { getCellBox, listQuantities } from './support/scanFixtures.js';
 

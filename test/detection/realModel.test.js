@@ -4,9 +4,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
+import { containsPoint } from '../../domain/boundingBoxes.js';
 import { createDetector } from '../../server/detection/createDetector.js';
 import { SCAN_MODEL_FILES } from '../../server/detection/modelFiles.js';
-import { containsPoint } from '../../server/detection/pipeline/boxes.js';
 import { readModelSettings } from '../../server/settings.js';
 import { createImage } from '../server/support/fixtures.js';
 import { drawScene, PENCIL_CENTER, SCISSORS_CENTER } from './support/drawScene.js';

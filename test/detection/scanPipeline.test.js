@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 
-import { computeContainment, computeIou } from '../../server/detection/pipeline/boxes.js';
+import { computeContainment, computeIou } from '../../domain/boundingBoxes.js';
 import { MAX_CROPS, scanPhoto } from '../../server/detection/pipeline/scanPhoto.js';
 import { scanPoint } from '../../server/detection/pipeline/scanPoint.js';
 import { loadVocabulary } from '../../server/detection/vocabulary/vocabularyFiles.js';

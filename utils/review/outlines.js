@@ -1,5 +1,5 @@
 // The outlines that a review's rows have on a photo, and hit testing against them.
-import { containsPoint, getArea } from './regions.js';
+import { containsPoint, getArea } from '../../domain/boundingBoxes.js';
 
 // As a fraction of the photo. It includes the number on an outline's corner.
 const TOUCH_TOLERANCE = 0.03;

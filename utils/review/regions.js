@@ -1,4 +1,6 @@
-// Geometry of regions: rectangles `{ x, y, width, height }` in fractions of a photo.
+// Places regions, which are bounding boxes in fractions of a photo, on the review screen.
+import { createBoxAround } from '../../domain/boundingBoxes.js';
+
 const POINT_REGION_SIDE = 0.16;
 
 function clampValue(value, minimum, maximum) {
@@ -9,36 +11,9 @@ export function clampPoint({ x, y }) {
   return { x: clampValue(x, 0, 1), y: clampValue(y, 0, 1) };
 }
 
-export function getArea(region) {
-  return region.width * region.height;
-}
-
-export function containsPoint(region, point, tolerance = 0) {
-  const isWithin = (value, start, length) =>
-    value >= start - tolerance && value <= start + length + tolerance;
-  return isWithin(point.x, region.x, region.width) && isWithin(point.y, region.y, region.height);
-}
-
-function getIntersectionArea(first, second) {
-  const width = Math.min(first.x + first.width, second.x + second.width) - Math.max(first.x, second.x);
-  const height = Math.min(first.y + first.height, second.y + second.height) - Math.max(first.y, second.y);
-  return Math.max(width, 0) * Math.max(height, 0);
-}
-
-/** Returns the fraction of the smaller region that lies inside the larger. */
-export function getContainment(first, second) {
-  return getIntersectionArea(first, second) / Math.min(getArea(first), getArea(second));
-}
-
-export function getIntersectionOverUnion(first, second) {
-  const intersectionArea = getIntersectionArea(first, second);
-  return intersectionArea / (getArea(first) + getArea(second) - intersectionArea);
-}
-
 /** Returns a small region inside the photo, as nearly centered on `point` as the edges allow. */
 export function createRegionAround(point) {
-  const getStart = (center) => clampValue(center - POINT_REGION_SIDE / 2, 0, 1 - POINT_REGION_SIDE);
-  return { x: getStart(point.x), y: getStart(point.y), width: POINT_REGION_SIDE, height: POINT_REGION_SIDE };
+  return createBoxAround(point, POINT_REGION_SIDE);
 }
 
 /** Returns the position and size of `region` on a photo that is drawn at `size`. */

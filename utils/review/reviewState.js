@@ -1,8 +1,8 @@
 // The state of a suggestion review, `{ boxId, photos, rows }`, and its transitions.
 // A photo's `status` is 'pending', 'scanned' or 'failed'. A row's id becomes the id of its item.
+import { computeIou, computeOverlap } from '../../domain/boundingBoxes.js';
 import { getItemNameKey } from '../itemNames.js';
 import { clampQuantity, sumQuantities } from '../quantities.js';
-import { getContainment, getIntersectionOverUnion } from './regions.js';
 
 // Two regions show one object if they nearly coincide, or if they have one name and one lies in the other.
 const SAME_OBJECT_OVERLAP = 0.6;
@@ -110,8 +110,8 @@ export function findRowForSameObject(rows, photoId, suggestion) {
   const sameNameRow = findRowByName(rows, suggestion.name);
   const isSameObject = (row, region) =>
     row === sameNameRow
-      ? getContainment(region, suggestedRegion) > SAME_NAME_CONTAINMENT
-      : getIntersectionOverUnion(region, suggestedRegion) > SAME_OBJECT_OVERLAP;
+      ? computeOverlap(region, suggestedRegion) > SAME_NAME_CONTAINMENT
+      : computeIou(region, suggestedRegion) > SAME_OBJECT_OVERLAP;
   return rows.find((row) =>
     row.regions.some((region) => region.photoId === photoId && isSameObject(row, region)),
   );

@@ -1,5 +1,5 @@
 // Turns detections into the rows of a scan result: one row per name, counted, best first.
-import { computeOverlap, getArea, isInside } from './boxes.js';
+import { computeOverlap, getArea, isInside } from '../../../domain/boundingBoxes.js';
 import { computeDotProduct } from './vectors.js';
 
 export const CONFIDENCE = {

@@ -1,5 +1,5 @@
 // The SigLIP 2 image encoder: turns one crop into a unit-length embedding.
-import { expandBox } from './boxes.js';
+import { expandBox } from '../../../domain/boundingBoxes.js';
 import { cropImage } from './images.js';
 import { createSession, Tensor } from './onnxRuntime.js';
 

@@ -1,5 +1,11 @@
 // Runs the localizer on overlapping tiles and merges their votes into proposals.
-import { computeContainment, computeIou, getArea, getEdgeDistances, intersectBoxes } from './boxes.js';
+import {
+  computeContainment,
+  computeIou,
+  getArea,
+  getEdgeDistances,
+  intersectBoxes,
+} from '../../../domain/boundingBoxes.js';
 import { sumValues } from './vectors.js';
 
 const MIN_VOTE_SCORE = 0.08;

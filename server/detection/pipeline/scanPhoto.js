@@ -1,5 +1,5 @@
 // Scans a whole photo. Encoder calls dominate the time, so this decides which proposals get one.
-import { FULL_IMAGE_BOX, getEdgeDistances, isInside } from './boxes.js';
+import { FULL_IMAGE_BOX, getEdgeDistances, isInside } from '../../../domain/boundingBoxes.js';
 import { buildRows, CONFIDENCE, selectDistinctItems } from './buildRows.js';
 import { nameProposal } from './nameProposal.js';
 import { proposeBoxes } from './proposeBoxes.js';

@@ -1,9 +1,9 @@
 // Names the one thing at a point of a photo.
-import { containsPoint, getArea } from './boxes.js';
+import { containsPoint, createBoxAround, getArea } from '../../../domain/boundingBoxes.js';
 import { buildRows, selectDistinctItems } from './buildRows.js';
 import { nameProposal } from './nameProposal.js';
 import { compareScores, proposeBoxes } from './proposeBoxes.js';
-import { createBoxAround, createPointTiles } from './tiles.js';
+import { createPointTiles } from './tiles.js';
 
 const MAX_CROPS = 3;
 // A plain crop around the point competes as a weak proposal, for things that the localizer misses.

@@ -1,5 +1,5 @@
 // The tiles that the localizer sees. Its input is only 192 pixels wide, so small objects need small tiles.
-import { FULL_IMAGE_BOX } from './boxes.js';
+import { createBoxAround, FULL_IMAGE_BOX } from '../../../domain/boundingBoxes.js';
 
 const POINT_TILE_SIZES = [1, 0.6, 0.35, 0.2];
 
@@ -18,12 +18,6 @@ export const PHOTO_TILES = [
   ...[FULL_IMAGE_BOX, ...createGrid(2, 0.65)].flatMap(createTilePair),
   ...createGrid(3, 0.44).map(createTile),
 ];
-
-/** A box of `size` of each side, as close to centered on `point` as the image allows. */
-export function createBoxAround(point, size) {
-  const getOffset = (center) => Math.min(Math.max(center - size / 2, 0), 1 - size);
-  return { x: getOffset(point.x), y: getOffset(point.y), width: size, height: size };
-}
 
 export const createPointTiles = (point) =>
   POINT_TILE_SIZES.flatMap((size) => createTilePair(createBoxAround(point, size)));

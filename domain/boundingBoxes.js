@@ -35,8 +35,17 @@ export const computeOverlap = (first, second) =>
 /** The distances from `box` to the left, top, right and bottom edges. */
 export const getEdgeDistances = ({ x, y, width, height }) => [x, y, 1 - x - width, 1 - y - height];
 
-export const containsPoint = (box, { x, y }) =>
-  x >= box.x && x <= box.x + box.width && y >= box.y && y <= box.y + box.height;
+export function containsPoint(box, point, tolerance = 0) {
+  const isWithin = (value, start, length) =>
+    value >= start - tolerance && value <= start + length + tolerance;
+  return isWithin(point.x, box.x, box.width) && isWithin(point.y, box.y, box.height);
+}
+
+/** A box of `size` of each side, as close to centered on `point` as the image allows. */
+export function createBoxAround(point, size) {
+  const getOffset = (center) => Math.min(Math.max(center - size / 2, 0), 1 - size);
+  return { x: getOffset(point.x), y: getOffset(point.y), width: size, height: size };
+}
 
 /** Grows each side by `marginFraction` of the box's size, within the image. */
 export function expandBox({ x, y, width, height }, marginFraction) {

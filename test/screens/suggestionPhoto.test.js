@@ -95,3 +95,13 @@ test('a point that cannot be named offers a row to type in', async () => {
 
   expect(within(screen.getByTestId('highlighted-row')).getByLabelText('Item name')).toHaveDisplayValue('');
 });
+
+test('a repeated press on a pending point is ignored', async () => {
+  await scanBox(backend, [HAMMER]);
+  await backend.setFaults([{ mode: 'hang', pathPrefix: '/scan' }]);
+
+  pressPhoto(POINT_WITHOUT_OUTLINE);
+  pressPhoto(POINT_WITHOUT_OUTLINE);
+
+  expect(screen.getAllByLabelText('Loading', { includeHiddenElements: true })).toHaveLength(1);
+});
